@@ -1,0 +1,13 @@
+export const MAX_BALANCE = 1_000_000_000_000;
+export const MAX_REWARD = 10_000;
+export const MAX_COIN_RATE = 1_000_000;
+export const MAX_INTEREST_PERCENT = 20;
+export const MAX_NAME_LENGTH = 60;
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 280;
+export const FREE_PLAN_MEMBER_LIMIT = 5;
+export const PAGE_SIZE = 100;
+export const PIN_LENGTH = 4;
+export const SIGN_IN_CODE_LENGTH = 6;
+export const INVITE_CODE_LENGTH = 8;
+export const INVITE_LIFETIME_DAYS = 7;
