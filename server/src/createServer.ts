@@ -1,0 +1,61 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import { MAX_PHOTO_BYTES } from '@kaurimi/core/api/photos';
+import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+
+import { features } from './features/index';
+import { handleError } from './http/errors';
+import { registerRoute } from './http/registerRoute';
+import { registerLiveUpdates } from './live/liveUpdates';
+import type { Runtime } from './runtime';
+
+const MAX_JSON_BODY_BYTES = 128 * 1024;
+
+/** Many clients send Content-Type: application/json with no body on calls whose fields are all optional. */
+function acceptEmptyJsonBodies(server: FastifyInstance): void {
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+/** Builds the HTTP API. The caller starts listening, and closes `runtime` after closing the server. */
+export async function createServer(runtime: Runtime): Promise<FastifyInstance> {
+  const server = Fastify({
+    loggerInstance: runtime.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    frameworkErrors: handleError,
+  });
+  server.decorateRequest('session', null);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler((request, reply) =>
+    handleError(new RefusalError(refusals.notFound), request, reply),
+  );
+  acceptEmptyJsonBodies(server);
+
+  await server.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await server.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5 } });
+  await server.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Kaurimi API', version: '1.0.0' },
+      components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await registerLiveUpdates(server, runtime);
+  for (const route of features.flatMap((feature) => feature.routes)) registerRoute(server, runtime, route);
+  return server;
+}

@@ -1,0 +1,5 @@
+import type { SessionContext } from '../../context/types';
+
+export async function hasActiveLinks(_context: SessionContext): Promise<boolean> {
+  return false;
+}

@@ -1,0 +1,7 @@
+import type { RequestHandler } from '../requests/types';
+
+export const redemptionHandler: RequestHandler = {
+  approve(_context, request) {
+    throw new Error(`No route creates requests of type=${request.type}`);
+  },
+};

@@ -1,0 +1,47 @@
+import type { NotificationTopic } from '@kaurimi/core/api/notifications';
+import type { MessageKey, MessageParams } from '@kaurimi/core/i18n/options';
+
+import type { FamilyWriteContext } from '../../context/types';
+import { defineStatement } from '../../db/connection';
+import type { MemberRow } from '../../db/tables';
+
+export interface NewNotification {
+  topic: NotificationTopic;
+  /** Stored untranslated and rendered in the reader's language. A released key must not be renamed. */
+  messageKey: MessageKey;
+  messageParams?: MessageParams;
+  /** A member receives at most one notification for each key. */
+  deduplicationKey?: string;
+  /** Also e-mails each adult recipient who has an address. */
+  sendEmail?: boolean;
+}
+
+const insertNotifications = defineStatement(
+  'insert_notifications',
+  `insert into notifications (member_id, is_email_pending, is_push_pending, topic, message_key, message_params,
+     deduplication_key, created_at)
+   select member_id, member_id = any($2::uuid[]), $3, $4, $5, $6, $7, $8 from unnest($1::uuid[]) as member_id
+   on conflict do nothing`,
+);
+
+/** Writes inbox rows in the caller's transaction. Push and e-mail delivery happen after the commit. */
+export function notifyMembers(
+  context: FamilyWriteContext,
+  recipients: MemberRow[],
+  notification: NewNotification,
+): void {
+  if (recipients.length === 0) return;
+  const emailRecipients = recipients.filter(
+    (member) => notification.sendEmail && member.role !== 'child' && member.userId !== null,
+  );
+  context.pipelineStatement(insertNotifications, [
+    recipients.map((member) => member.id),
+    emailRecipients.map((member) => member.id),
+    context.services.push !== undefined,
+    notification.topic,
+    notification.messageKey,
+    JSON.stringify(notification.messageParams ?? {}),
+    notification.deduplicationKey ?? null,
+    context.nowIso,
+  ]);
+}

@@ -1,0 +1,45 @@
+import { photoRefusals } from '@kaurimi/core/api/photos';
+import { RefusalError } from '@kaurimi/core/api/refusals';
+import { addMilliseconds } from '@kaurimi/core/rules/duration';
+
+import type { BaseContext, FamilyWriteContext, MemberWriteContext } from '../../context/types';
+import { defineStatement } from '../../db/connection';
+
+const updatePhotoExpiry = defineStatement(
+  'update_photo_expiry',
+  'update photos set expires_at = $2 where id = $1',
+);
+
+/** Keeps a photo that the viewer uploaded until `expirePhoto` is called. One record uses a photo at a time. */
+export async function attachPhoto(context: MemberWriteContext, photoId: string): Promise<void> {
+  const photo = await context.db
+    .updateTable('photos')
+    .set({ expiresAt: null })
+    .where('id', '=', photoId)
+    .where('uploadedBy', '=', context.viewer.id)
+    .where('expiresAt', '>', context.nowIso)
+    .returning('id')
+    .executeTakeFirst();
+  if (!photo) throw new RefusalError(photoRefusals.unavailable);
+}
+
+export function expirePhoto(context: FamilyWriteContext, photoId: string, delayMs = 0): void {
+  context.pipelineStatement(updatePhotoExpiry, [photoId, addMilliseconds(context.now, delayMs)]);
+}
+
+export function cancelPhotoExpiry(context: FamilyWriteContext, photoId: string): void {
+  context.pipelineStatement(updatePhotoExpiry, [photoId, null]);
+}
+
+export async function deleteExpiredPhotos({ db, services, nowIso }: BaseContext): Promise<void> {
+  const photos = await db
+    .selectFrom('photos')
+    .select(['id', 'familyId'])
+    .where('expiresAt', '<=', nowIso)
+    .execute();
+  for (const { id, familyId } of photos) {
+    // The file goes first: after a crash, the remaining row makes the next run retry.
+    await services.photoStorage.remove(familyId, id);
+    await db.deleteFrom('photos').where('id', '=', id).execute();
+  }
+}

@@ -1,0 +1,78 @@
+import type { CalendarDate } from '@kaurimi/core/rules/calendar';
+import { isPausedOn } from '@kaurimi/core/rules/pauses';
+import {
+  calculateStreak,
+  extendStreak,
+  type PausedDatePredicate,
+  type Streak,
+} from '@kaurimi/core/rules/streak';
+
+import type { FamilyContext, FamilyWriteContext } from '../../context/types';
+import { defineStatement } from '../../db/connection';
+import type { MemberRow } from '../../db/tables';
+import { awardStreakBadges } from './badges';
+
+const INITIAL_DATE_LIMIT = 64;
+
+const updateStreak = defineStatement(
+  'update_streak',
+  'update members set streak_days = $2, last_completion_date = $3 where id = $1',
+);
+
+function createPausePredicate(context: FamilyContext, member: MemberRow): PausedDatePredicate {
+  return (date) => isPausedOn(context.family.taskPauses, member.id, date);
+}
+
+function saveStreak(context: FamilyWriteContext, member: MemberRow, streak: Streak): void {
+  const previousStreakDays = member.streakDays;
+  if (streak.streakDays === previousStreakDays && streak.lastCompletionDate === member.lastCompletionDate)
+    return;
+  Object.assign(member, streak);
+  context.pipelineStatement(updateStreak, [member.id, streak.streakDays, streak.lastCompletionDate]);
+  awardStreakBadges(context, member, previousStreakDays);
+}
+
+async function listLatestStreakDates(
+  context: FamilyContext,
+  member: MemberRow,
+  limit: number,
+): Promise<CalendarDate[]> {
+  const column = context.family.streakBasis === 'work' ? 'workDate' : 'approvedOn';
+  const rows = await context.db
+    .selectFrom('requests')
+    .select((eb) => eb.ref(column).$notNull().as('date'))
+    .distinct()
+    .where('memberId', '=', member.id)
+    .where('approvedOn', 'is not', null)
+    .orderBy(column, 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map((row) => row.date);
+}
+
+/** Rebuilds the streak from approved completions, plus `unsavedDates`. Reads only as far back as the run goes. */
+export async function recalculateStreak(
+  context: FamilyWriteContext,
+  member: MemberRow,
+  unsavedDates: CalendarDate[] = [],
+): Promise<void> {
+  for (let limit = INITIAL_DATE_LIMIT; ; limit *= 4) {
+    const dates = await listLatestStreakDates(context, member, limit);
+    const streak = calculateStreak([...dates, ...unsavedDates], createPausePredicate(context, member));
+    if (streak.streakDays < limit) return saveStreak(context, member, streak);
+  }
+}
+
+/** Counts an approval made today of work done on `workDate`. */
+export async function recordStreakDate(
+  context: FamilyWriteContext,
+  member: MemberRow,
+  workDate: CalendarDate,
+): Promise<void> {
+  const date = context.family.streakBasis === 'work' ? workDate : context.today;
+  // An earlier date can join two runs, which the stored streak alone cannot show.
+  if (member.lastCompletionDate !== null && date < member.lastCompletionDate) {
+    return recalculateStreak(context, member, [date]);
+  }
+  saveStreak(context, member, extendStreak(member, date, createPausePredicate(context, member)));
+}

@@ -1,0 +1,40 @@
+import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
+import { getTranslator } from '@kaurimi/core/i18n/translator';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+import { getRequestLanguage } from './requestInput';
+
+const POSTGRES_LOCK_TIMEOUT = '55P03';
+
+function convertToRefusalError(error: FastifyError | RefusalError): RefusalError {
+  if (error instanceof RefusalError) return error;
+  if (error.code === POSTGRES_LOCK_TIMEOUT) return new RefusalError(refusals.familyBusy);
+  if (error.statusCode === 413) return new RefusalError(refusals.payloadTooLarge);
+  if (error.statusCode && error.statusCode < 500) {
+    return new RefusalError(
+      { ...refusals.malformedRequest, status: error.statusCode },
+      { cause: error.message },
+    );
+  }
+  return new RefusalError(refusals.internalError);
+}
+
+/** Replies `{ code, message }` for any error. Unexpected errors are logged and never sent to the caller. */
+export function handleError(
+  error: FastifyError | RefusalError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { refusal, params } = convertToRefusalError(error);
+  if (refusal === refusals.internalError) {
+    request.log.error(
+      { err: error, method: request.method, route: request.routeOptions.url },
+      'Request failed',
+    );
+  }
+  const message = getTranslator(getRequestLanguage(request))(refusal.messageKey, params);
+  void reply
+    .code(refusal.status)
+    .type('application/json; charset=utf-8')
+    .send({ code: refusal.code, message });
+}

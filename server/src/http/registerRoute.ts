@@ -1,0 +1,46 @@
+import type { Endpoint } from '@kaurimi/core/api/endpoint';
+import { refusalBodySchema } from '@kaurimi/core/api/refusals';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import { z } from 'zod';
+
+import { createContext } from '../context/transaction';
+import type { Runtime } from '../runtime';
+import { authenticateToken, parseBearerToken } from './authenticate';
+import { executeRoute } from './executeRoute';
+import type { Route } from './route';
+
+function buildOpenApiSchema(endpoint: Endpoint): FastifySchema {
+  return {
+    summary: endpoint.summary,
+    description: `Access: ${endpoint.access}`,
+    security: endpoint.access === 'public' ? [] : [{ bearerToken: [] }],
+    ...(endpoint.params && { params: endpoint.params }),
+    ...(endpoint.query && { querystring: endpoint.query }),
+    ...(endpoint.body && { body: endpoint.body }),
+    response: { '2xx': endpoint.response ?? z.unknown(), '4xx': refusalBodySchema },
+  };
+}
+
+export function registerRoute(server: FastifyInstance, runtime: Runtime, route: Route): void {
+  const { endpoint } = route;
+  server.route({
+    method: endpoint.method,
+    url: endpoint.path,
+    config: { endpoint },
+    schema: buildOpenApiSchema(endpoint),
+    // executeRoute applies the zod schemas itself: input after authorization, output before the commit.
+    validatorCompiler: () => () => true,
+    serializerCompiler: () => JSON.stringify,
+    // Runs before the body is read, so an anonymous caller cannot make the server buffer one.
+    async onRequest(request, reply) {
+      // The app reads the Date header to correct a wrong device clock.
+      reply.headers({ 'cache-control': 'no-store', date: runtime.services.clock.now().toUTCString() });
+      if (endpoint.access === 'public') return;
+      request.session = await authenticateToken(
+        createContext(runtime),
+        parseBearerToken(request.headers.authorization),
+      );
+    },
+    handler: (request, reply) => executeRoute(route, { request, reply, runtime }),
+  });
+}

@@ -1,0 +1,73 @@
+import type { Endpoint, EndpointResponse, ParsedInput } from '@kaurimi/core/api/endpoint';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+import type {
+  MemberContext,
+  PublicContext,
+  SessionContext,
+  SessionRecord,
+  TransactionContext,
+} from '../context/types';
+import type { Runtime } from '../runtime';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    endpoint?: Endpoint;
+  }
+  interface FastifyRequest {
+    /** null on public routes. */
+    session: SessionRecord | null;
+  }
+}
+
+type ReadContext<E extends Endpoint> = E['access'] extends 'public'
+  ? PublicContext
+  : E['access'] extends 'session'
+    ? SessionContext
+    : MemberContext;
+
+type RouteContext<E extends Endpoint> = E['method'] extends 'GET'
+  ? ReadContext<E>
+  : ReadContext<E> & TransactionContext;
+
+export interface HttpExchange {
+  request: FastifyRequest;
+  reply: FastifyReply;
+  runtime: Runtime;
+}
+
+export interface Route {
+  endpoint: Endpoint;
+  isTransactional: boolean;
+  handle(context: PublicContext, input: unknown, exchange: HttpExchange): unknown;
+}
+
+/**
+ * Binds a handler to an endpoint. The handler runs after `endpoint.access` is enforced and the input is
+ * parsed. Any method but GET runs in one idempotent transaction, under the lock of the caller's family
+ * when `access` is `member` or higher.
+ */
+export function defineRoute<E extends Endpoint>(
+  endpoint: E,
+  handle: (
+    context: RouteContext<E>,
+    input: ParsedInput<E>,
+  ) => EndpointResponse<E> | Promise<EndpointResponse<E>>,
+): Route {
+  return { endpoint, isTransactional: endpoint.method !== 'GET', handle: handle as Route['handle'] };
+}
+
+/**
+ * Like `defineRoute`, but with no transaction and with the Fastify request and reply. For uploads, streams
+ * and calls to other services, which must not hold a database connection.
+ */
+export function defineRawRoute<E extends Endpoint>(
+  endpoint: E,
+  handle: (
+    context: ReadContext<E>,
+    input: ParsedInput<E>,
+    exchange: HttpExchange,
+  ) => Promise<E extends { response: unknown } ? EndpointResponse<E> : unknown>,
+): Route {
+  return { endpoint, isTransactional: false, handle: handle as Route['handle'] };
+}
