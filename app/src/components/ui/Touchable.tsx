@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { DISABLED_OPACITY, PRESSED_OPACITY, touchTarget } from '@/design/metrics';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  /** The accessible name. */
+  label: string;
+  onPress(): void;
+  role?: Role;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a role, a label, a 48-point target and pressed feedback. */
+export function Touchable({
+  label,
+  onPress,
+  role = 'button',
+  style,
+  disabled,
+  ...pressableProps
+}: TouchableProps) {
+  return (
+    <Pressable
+      {...pressableProps}
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: touchTarget.normal, minWidth: touchTarget.normal },
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
+});

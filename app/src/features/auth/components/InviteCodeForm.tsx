@@ -1,0 +1,38 @@
+import { authEndpoints } from '@kaurimi/core/api/auth';
+import { useMutation } from '@tanstack/react-query';
+
+import { CodeField } from '@/components/form/CodeField';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { ActionButtons } from '@/components/layout/ActionButtons';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { Card } from '@/components/ui/Card';
+import { useLocale } from '@/lib/i18n/useLocale';
+
+export function InviteCodeForm({ joinFamily }: { joinFamily(inviteCode: string): Promise<void> }) {
+  const { t } = useLocale();
+  const form = useSchemaForm(authEndpoints.acceptInvite.body, { inviteCode: '' });
+  const join = useMutation({ mutationFn: joinFamily });
+  const submitForm = form.handleSubmit(({ inviteCode }) => join.mutate(inviteCode));
+  return (
+    <ScreenFrame
+      title={t('auth.join.title')}
+      footer={
+        <ActionButtons
+          primary={{ label: t('auth.join.submit'), onPress: submitForm, isLoading: join.isPending }}
+          error={join.error}
+        />
+      }
+    >
+      <Card title={t('auth.join.heading')} description={t('auth.join.explanation')}>
+        <CodeField
+          control={form.control}
+          name="inviteCode"
+          type="invite"
+          label={t('auth.join.label')}
+          autoFocus
+          onSubmitEditing={() => submitForm()}
+        />
+      </Card>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,61 @@
+import { familyEndpoints } from '@kaurimi/core/api/family';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { CodeField } from '@/components/form/CodeField';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { ActionButtons } from '@/components/layout/ActionButtons';
+import { Sheet } from '@/components/layout/Sheet';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { useAccountScope } from '@/lib/session/accountScope';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { cancelPinRequests, completePinRequests, usePinPromptStore } from '../pinPromptStore';
+
+function PinForm() {
+  const { t } = useLocale();
+  const { api } = useAccountScope();
+  const navigation = useAppNavigation();
+  const form = useSchemaForm(familyEndpoints.unlock.body, { pin: '' });
+  const unlock = useMutation({
+    mutationFn: (body: { pin: string }) => api.call(familyEndpoints.unlock, { body }),
+    onSuccess: completePinRequests,
+    onError: () => form.reset(),
+  });
+  const submitForm = form.handleSubmit((body) => unlock.mutate(body));
+
+  function openPinReset(): void {
+    cancelPinRequests();
+    navigation.navigate('ResetPin');
+  }
+
+  return (
+    <>
+      <CodeField
+        control={form.control}
+        name="pin"
+        type="pin"
+        label={t('auth.pin.label')}
+        autoFocus
+        onSubmitEditing={() => submitForm()}
+      />
+      <ActionButtons
+        primary={{ label: t('auth.pin.submit'), onPress: submitForm, isLoading: unlock.isPending }}
+        secondary={{ label: t('auth.pin.forgot'), onPress: openPinReset }}
+        error={unlock.error}
+      />
+    </>
+  );
+}
+
+export function PinPrompt() {
+  const { t } = useLocale();
+  const isOpen = usePinPromptStore((state) => state.requests.length > 0);
+  useEffect(() => cancelPinRequests, []);
+  if (!isOpen) return null;
+  return (
+    <Sheet title={t('auth.pin.title')} description={t('auth.pin.explanation')} onClose={cancelPinRequests}>
+      <PinForm />
+    </Sheet>
+  );
+}
