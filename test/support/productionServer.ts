@@ -1,0 +1,34 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+export const SERVER_BUNDLE_PATH = fileURLToPath(new URL('../../server/dist/main.js', import.meta.url));
+
+/** Runs the built server, as `npm start` does, and resolves once it listens. */
+export async function startProductionServer(environment, variables = {}) {
+  const child = spawn(process.execPath, [SERVER_BUNDLE_PATH], {
+    env: { ...process.env, ...environment.variables, ...variables },
+  });
+  const exited = once(child, 'close');
+  let output = '';
+  const url = await new Promise((resolve, reject) => {
+    child.stderr.on('data', (chunk) => (output += chunk));
+    child.stdout.on('data', (chunk) => {
+      output += chunk;
+      const match = /listening at (https?:\/\/[^"]+)/.exec(chunk);
+      if (match) resolve(match[1]);
+    });
+    void exited.then(([exitCode]) => reject(Object.assign(new Error(output), { exitCode })));
+  });
+  return {
+    url,
+    pid: child.pid,
+    inbox: environment.inbox,
+    getOutput: () => output,
+    /** Resolves to the exit code. */
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return (await exited)[0];
+    },
+  };
+}
