@@ -1,5 +1,4 @@
 import { memberEndpoints } from '@kaurimi/core/api/members';
-import { convertPercentToBasisPoints } from '@kaurimi/core/rules/money';
 
 import { assertPinUnlocked, getMember } from '../../context/guards';
 import { buildSinglePage } from '../../db/pagination';
@@ -8,7 +7,7 @@ import { issueInviteCode } from '../auth/invites';
 import type { Feature } from '../types';
 import { insertMember } from './insertMember';
 import { serializeMember, serializeProfile } from './serializeMember';
-import { updateMember } from './updateMember';
+import { updateMemberSettings } from './updateMemberSettings';
 
 export const membersFeature: Feature = {
   routes: [
@@ -31,10 +30,7 @@ export const membersFeature: Feature = {
 
     defineRoute(memberEndpoints.update, async (context, { params, body }) => {
       const member = getMember(context, params.id);
-      const { interestRatePct, ...changes } = body;
-      const interestBasisPoints =
-        interestRatePct === undefined ? undefined : convertPercentToBasisPoints(interestRatePct);
-      await updateMember(context, member, { ...changes, interestBasisPoints });
+      await updateMemberSettings(context, member, body);
       return serializeMember(context, member);
     }),
   ],

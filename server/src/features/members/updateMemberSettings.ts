@@ -1,0 +1,19 @@
+import type { ParsedInput } from '@kaurimi/core/api/endpoint';
+import type { memberEndpoints } from '@kaurimi/core/api/members';
+import { convertPercentToBasisPoints } from '@kaurimi/core/rules/money';
+
+import type { MemberWriteContext } from '../../context/types';
+import type { MemberRow } from '../../db/tables';
+import { updateMember } from './updateMember';
+
+type MemberSettings = ParsedInput<typeof memberEndpoints.update>['body'];
+
+export async function updateMemberSettings(
+  context: MemberWriteContext,
+  member: MemberRow,
+  { interestRatePct, ...changes }: MemberSettings,
+): Promise<void> {
+  const interestBasisPoints =
+    interestRatePct === undefined ? undefined : convertPercentToBasisPoints(interestRatePct);
+  await updateMember(context, member, { ...changes, interestBasisPoints });
+}
