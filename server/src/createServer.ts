@@ -9,10 +9,13 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { features } from './features/index';
 import { handleError } from './http/errors';
 import { registerRoute } from './http/registerRoute';
+import { registerRequestRateLimit } from './http/requestRateLimit';
 import { registerLiveUpdates } from './live/liveUpdates';
 import type { Runtime } from './runtime';
+import { loadTlsCredentials } from './security/transportSecurity';
 
 const MAX_JSON_BODY_BYTES = 128 * 1024;
+const REQUEST_RECEIVE_TIMEOUT_MS = 60_000;
 
 /** Many clients send Content-Type: application/json with no body on calls whose fields are all optional. */
 function acceptEmptyJsonBodies(server: FastifyInstance): void {
@@ -28,7 +31,10 @@ export async function createServer(runtime: Runtime): Promise<FastifyInstance> {
     loggerInstance: runtime.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
     frameworkErrors: handleError,
+    https: loadTlsCredentials(runtime.settings),
+    trustProxy: runtime.settings.TLS_PROXY_ADDRESSES,
   });
   server.decorateRequest('session', null);
   server.setErrorHandler(handleError);
@@ -46,6 +52,7 @@ export async function createServer(runtime: Runtime): Promise<FastifyInstance> {
       },
     },
   });
+  await registerRequestRateLimit(server, runtime.settings.REQUESTS_PER_MINUTE);
   await server.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5 } });
   await server.register(swagger, {
     openapi: {

@@ -11,6 +11,16 @@ const settingsSchema = z.object({
   PHOTO_DIR: z.string(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
+  TLS_CERT_FILE: z.string().optional(),
+  TLS_KEY_FILE: z.string().optional(),
+  TLS_PROXY_ADDRESSES: z
+    .string()
+    .transform((list) => list.split(',').map((address) => address.trim()))
+    .pipe(
+      z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or CIDR ranges')),
+    )
+    .optional(),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(6_000),
   NEW_FAMILY_PLAN: planSchema.default('free'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

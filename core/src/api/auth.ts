@@ -28,6 +28,7 @@ export const authEndpoints = {
     summary: 'Exchange a sign-in code for a session token',
     access: 'public',
     isSensitive: true,
+    verifiesCode: true,
     body: z.object({ email: emailSchema, code: signInCodeSchema, platform: platformSchema.default('other') }),
     response: credentialsSchema,
   }),
@@ -37,6 +38,7 @@ export const authEndpoints = {
     summary: 'Exchange an invite code for a session token of that member',
     access: 'public',
     isSensitive: true,
+    verifiesCode: true,
     body: z.object({ inviteCode: inviteCodeSchema, platform: platformSchema.default('other') }),
     response: credentialsSchema,
   }),
@@ -46,6 +48,7 @@ export const authEndpoints = {
     summary: 'Attach the signed-in user to the member of an invite code',
     access: 'session',
     isSensitive: true,
+    verifiesCode: true,
     body: z.object({ inviteCode: inviteCodeSchema }),
   }),
   confirmEmail: defineEndpoint({
@@ -54,6 +57,7 @@ export const authEndpoints = {
     summary: 'Attach an e-mail address to an adult who joined by invite code',
     access: 'member',
     isSensitive: true,
+    verifiesCode: true,
     body: z.object({ email: emailSchema, code: signInCodeSchema }),
   }),
   setLanguage: defineEndpoint({

@@ -17,6 +17,8 @@ export interface Endpoint {
   access: Access;
   /** Set when the body or the response holds a PIN, code or token: its idempotency record is encrypted. */
   isSensitive?: boolean;
+  /** Set when the body holds a guessable code: wrong ones are limited for each network address. */
+  verifiesCode?: boolean;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

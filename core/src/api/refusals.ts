@@ -54,6 +54,7 @@ export const refusals = {
   rateLimited: defineRefusal(429, 'rate_limited', 'refusals.rateLimited'),
   familyBusy: defineRefusal(429, 'family_busy', 'refusals.familyBusy'),
   internalError: defineRefusal(500, 'internal_error', 'refusals.internalError'),
+  serverUnavailable: defineRefusal(503, 'server_unavailable', 'refusals.serverUnavailable'),
   mailUnavailable: defineRefusal(503, 'mail_unavailable', 'refusals.mailUnavailable'),
 };
 

@@ -6,6 +6,17 @@ import { getRequestLanguage } from './requestInput';
 
 const POSTGRES_LOCK_TIMEOUT = '55P03';
 
+// Connection exceptions, insufficient resources, and a database that is shutting down or starting.
+const POSTGRES_OUTAGE_CODE = /^(08|53|57P)/;
+// pg reports a lost or unobtainable connection with a message and no code.
+const PG_CONNECTION_MESSAGE = /^Connection terminated|not queryable|timeout exceeded when trying to connect/;
+
+/** True when the database or the file system failed, so that a client should keep retrying. */
+function isOutage(error: FastifyError): boolean {
+  const isSystemError = 'syscall' in error || error.code === 'ECONNREFUSED';
+  return isSystemError || POSTGRES_OUTAGE_CODE.test(error.code) || PG_CONNECTION_MESSAGE.test(error.message);
+}
+
 function convertToRefusalError(error: FastifyError | RefusalError): RefusalError {
   if (error instanceof RefusalError) return error;
   if (error.code === POSTGRES_LOCK_TIMEOUT) return new RefusalError(refusals.familyBusy);
@@ -16,7 +27,7 @@ function convertToRefusalError(error: FastifyError | RefusalError): RefusalError
       { cause: error.message },
     );
   }
-  return new RefusalError(refusals.internalError);
+  return new RefusalError(isOutage(error) ? refusals.serverUnavailable : refusals.internalError);
 }
 
 /** Replies `{ code, message }` for any error. Unexpected errors are logged and never sent to the caller. */
@@ -26,7 +37,7 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const { refusal, params } = convertToRefusalError(error);
-  if (refusal === refusals.internalError) {
+  if (refusal.status >= 500 && !(error instanceof RefusalError)) {
     request.log.error(
       { err: error, method: request.method, route: request.routeOptions.url },
       'Request failed',

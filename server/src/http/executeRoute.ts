@@ -6,6 +6,7 @@ import { loadFamilyState, lockFamilyState } from '../context/familyState';
 import { assertParent, assertPinUnlocked } from '../context/guards';
 import { createContext, runTransaction } from '../context/transaction';
 import type { BaseContext, FamilyState, PublicContext, TransactionContext } from '../context/types';
+import { limitWrongCodes } from '../security/addressLimits';
 import { parseBearerToken } from './authenticate';
 import {
   findStoredResponse,
@@ -101,7 +102,9 @@ async function executeWithoutTransaction(route: Route, exchange: HttpExchange): 
 
 export async function executeRoute(route: Route, exchange: HttpExchange): Promise<unknown> {
   const execute = route.isTransactional ? executeInTransaction : executeWithoutTransaction;
-  const payload = await execute(route, exchange);
+  const payload = route.endpoint.verifiesCode
+    ? await limitWrongCodes(createContext(exchange.runtime), exchange.request, () => execute(route, exchange))
+    : await execute(route, exchange);
   if (!payload) return exchange.reply.code(204).send();
   if (route.endpoint.response) exchange.reply.type('application/json; charset=utf-8');
   return exchange.reply.send(payload);

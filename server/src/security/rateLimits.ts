@@ -20,6 +20,23 @@ const incrementHitCount = defineStatement<{ hitCount: number; expiresAt: string 
    returning hit_count as "hitCount", expires_at as "expiresAt"`,
 );
 
+const decrementHitCount = defineStatement(
+  'decrement_hit_count',
+  'update rate_limits set hit_count = greatest(hit_count - 1, 0) where key_hash = $1',
+);
+
+function getCounterKey(limit: RateLimit, subject: string): Buffer {
+  return hashSha256(`${limit.name}:${subject}`);
+}
+
+export async function refundRateLimit(
+  context: BaseContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await context.runStatement(decrementHitCount, [getCounterKey(limit, subject)]);
+}
+
 /** Counts one hit for `subject` in a fixed window shared by all server processes. */
 export async function consumeRateLimit(
   context: BaseContext,
@@ -27,7 +44,7 @@ export async function consumeRateLimit(
   subject: string,
 ): Promise<void> {
   const [counter] = await context.runStatement(incrementHitCount, [
-    hashSha256(`${limit.name}:${subject}`),
+    getCounterKey(limit, subject),
     context.nowIso,
     addMilliseconds(context.now, limit.windowMs),
   ]);

@@ -1,6 +1,8 @@
-const HTTPS_URL = /^https:\/\/[^/]/i;
-const LOOPBACK_HTTP_URL = /^http:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)?(\/|$)/i;
+import { isLoopbackHost } from '@kaurimi/core/rules/loopback';
+
+const URL_SCHEME_AND_HOST = /^(https?):\/\/([^/]+?)(:\d+)?(\/|$)/;
 
 export function isSecureApiUrl(apiUrl: string): boolean {
-  return HTTPS_URL.test(apiUrl) || LOOPBACK_HTTP_URL.test(apiUrl);
+  const [, scheme, host = ''] = URL_SCHEME_AND_HOST.exec(apiUrl.toLowerCase()) ?? [];
+  return scheme === 'https' || isLoopbackHost(host);
 }

@@ -3,6 +3,8 @@ import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
 
 import { lockFamilyState } from '../../context/familyState';
 import { defineRawRoute, defineRoute } from '../../http/route';
+import { getClientAddress, SENT_MAIL_LIMIT } from '../../security/addressLimits';
+import { consumeRateLimit } from '../../security/rateLimits';
 import type { Feature } from '../types';
 import { consumeInviteCode } from './invites';
 import { createSession } from './sessions';
@@ -11,7 +13,10 @@ import { attachUserToMember, findMemberIdOfUser, upsertUser } from './users';
 
 export const authFeature: Feature = {
   routes: [
-    defineRawRoute(authEndpoints.sendCode, (context, { body }) => sendSignInCode(context, body.email)),
+    defineRawRoute(authEndpoints.sendCode, async (context, { body }, { request }) => {
+      await consumeRateLimit(context, SENT_MAIL_LIMIT, getClientAddress(request));
+      return sendSignInCode(context, body.email);
+    }),
 
     defineRoute(authEndpoints.verifyCode, async (context, { body }) => {
       await consumeSignInCode(context, body.email, body.code);
