@@ -1,3 +1,5 @@
 import type { ScreenMap } from '@/navigation/types';
 
-export const planScreens: ScreenMap = {};
+import { UpgradeScreen } from './screens/UpgradeScreen';
+
+export const planScreens: ScreenMap = { Upgrade: UpgradeScreen };
