@@ -36,6 +36,11 @@ export const taskStatusSchema = z.enum([
 ]);
 export type TaskStatus = z.infer<typeof taskStatusSchema>;
 
+/** True while the current occurrence is expected and not yet done. */
+export function isActionableStatus(status: TaskStatus): boolean {
+  return status === 'open' || status === 'claimed' || status === 'rejected';
+}
+
 /** A task with the state of its current occurrence. The id stays the same across occurrences. */
 export const taskSchema = z.object({
   id: z.string(),
@@ -202,9 +207,10 @@ export const taskEndpoints = {
   claim: defineEndpoint({
     method: 'POST',
     path: '/tasks/:id/claim',
-    summary: 'Claim the current occurrence',
+    summary: 'Claim the current occurrence. Has no effect when `claimedAt` is in an earlier one',
     access: 'member',
     params: idParamsSchema,
+    body: z.object({ claimedAt: instantSchema.optional() }),
     response: taskSchema,
   }),
   releaseClaim: defineEndpoint({

@@ -99,3 +99,9 @@ export function isDateInOccurrence(occurrence: Occurrence, date: CalendarDate): 
     ? date >= occurrence.startDate
     : date >= occurrence.startDate && date <= occurrence.endDate;
 }
+
+/** Returns the turn order after `turnCount` turns. A negative `turnCount` goes back. */
+export function rotateTurnOrder(memberIds: string[], turnCount: number): string[] {
+  const splitIndex = turnCount % (memberIds.length || 1);
+  return [...memberIds.slice(splitIndex), ...memberIds.slice(0, splitIndex)];
+}

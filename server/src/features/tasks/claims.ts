@@ -1,5 +1,7 @@
 import { RefusalError } from '@kaurimi/core/api/refusals';
 import { taskRefusals } from '@kaurimi/core/api/tasks';
+import { getUpcomingOccurrence } from '@kaurimi/core/rules/recurrence';
+import { getLocalDate } from '@kaurimi/core/rules/timeZone';
 
 import { assertParent, getMemberName } from '../../context/guards';
 import type { FamilyState, MemberWriteContext } from '../../context/types';
@@ -38,7 +40,18 @@ export function saveClaim(
     .executeTakeFirstOrThrow();
 }
 
-export async function claimTask(context: MemberWriteContext, task: TaskRow): Promise<TaskRow> {
+function hasOccurrenceEnded(context: MemberWriteContext, task: TaskRow, instant: string): boolean {
+  const { endDate } = getUpcomingOccurrence(task, getLocalDate(instant, context.family.timeZone));
+  return endDate !== null && endDate < context.today;
+}
+
+export async function claimTask(
+  context: MemberWriteContext,
+  task: TaskRow,
+  claimedAt = context.nowIso,
+): Promise<TaskRow> {
+  // A claim that was queued offline lapses with its occurrence, and must not take the current one.
+  if (hasOccurrenceEnded(context, task, claimedAt)) return task;
   const state = await loadOccurrenceState(context, task, context.today);
   assertOccurrenceAvailable(context, state, context.viewer.id);
   return saveClaim(context, state, context.viewer.id);

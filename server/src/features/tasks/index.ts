@@ -46,9 +46,9 @@ export const tasksFeature: Feature = {
         .execute();
     }),
 
-    defineRoute(taskEndpoints.claim, async (context, { params }) => {
+    defineRoute(taskEndpoints.claim, async (context, { params, body }) => {
       const task = await getTask(context, params.id);
-      return serializeTask(context, await claimTask(context, task));
+      return serializeTask(context, await claimTask(context, task, body.claimedAt));
     }),
 
     defineRoute(taskEndpoints.releaseClaim, async (context, { params }) => {

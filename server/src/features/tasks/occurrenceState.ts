@@ -1,5 +1,10 @@
 import type { CalendarDate } from '@kaurimi/core/rules/calendar';
-import { getOccurrence, getUpcomingOccurrence, type Occurrence } from '@kaurimi/core/rules/recurrence';
+import {
+  getOccurrence,
+  getUpcomingOccurrence,
+  type Occurrence,
+  rotateTurnOrder,
+} from '@kaurimi/core/rules/recurrence';
 
 import { requireFound } from '../../context/guards';
 import type { FamilyContext, FamilyState } from '../../context/types';
@@ -47,8 +52,7 @@ const selectOccurrenceRequests = defineStatement<OccurrenceRequest>(
 /** Returns the members who take turns, starting with the assignee of `occurrence`. */
 export function listRotationOrder(state: FamilyState, task: TaskRow, occurrence: Occurrence): string[] {
   const memberIds = task.rotationIds.filter((memberId) => state.members.some(({ id }) => id === memberId));
-  const turnIndex = occurrence.index % (memberIds.length || 1);
-  return [...memberIds.slice(turnIndex), ...memberIds.slice(0, turnIndex)];
+  return rotateTurnOrder(memberIds, occurrence.index);
 }
 
 export function getAssigneeId(state: FamilyState, task: TaskRow, occurrence: Occurrence): string | null {

@@ -1,4 +1,4 @@
-import type { Task, TaskStatus } from '@kaurimi/core/api/tasks';
+import { isActionableStatus, type Task, type TaskStatus } from '@kaurimi/core/api/tasks';
 import { isPausedOn } from '@kaurimi/core/rules/pauses';
 import { getNextOccurrence } from '@kaurimi/core/rules/recurrence';
 import { convertLocalToInstant } from '@kaurimi/core/rules/timeZone';
@@ -13,8 +13,6 @@ import {
   type OccurrenceState,
 } from './occurrenceState';
 import type { TaskRow } from './tables';
-
-const ACTIONABLE_STATUSES: TaskStatus[] = ['open', 'claimed', 'rejected'];
 
 /** A sibling sees that an open-to-all task is taken, but not the photo or the reason for a rejection. */
 function getVisibleRequest({ viewer }: MemberContext, { request }: OccurrenceState) {
@@ -45,7 +43,7 @@ function serializeOccurrence(context: MemberContext, state: OccurrenceState): Ta
     rotationIds: listRotationOrder(context, task, occurrence),
     autoApprove: task.autoApprovalSetBy !== null,
     dueAt: dueAt?.toISOString() ?? null,
-    isOverdue: dueAt !== null && dueAt < context.now && ACTIONABLE_STATUSES.includes(status),
+    isOverdue: dueAt !== null && dueAt < context.now && isActionableStatus(status),
     occurrenceDate: occurrence.startDate,
     nextOccurrenceDate: getNextOccurrence(task, occurrence)?.startDate ?? null,
     claimedBy: state.request && isOccurrenceCompleted(state) ? state.request.memberId : state.claimedBy,

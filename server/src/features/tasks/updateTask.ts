@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { RefusalError } from '@kaurimi/core/api/refusals';
 import { type TaskChanges, taskRefusals } from '@kaurimi/core/api/tasks';
-import { getOccurrence, getUpcomingOccurrence } from '@kaurimi/core/rules/recurrence';
+import { getOccurrence, getUpcomingOccurrence, rotateTurnOrder } from '@kaurimi/core/rules/recurrence';
 import { getLocalDateTime } from '@kaurimi/core/rules/timeZone';
 
 import type { MemberContext, MemberWriteContext } from '../../context/types';
@@ -54,12 +54,8 @@ function resolveAssignment(
     };
   }
   // `turnOrder` starts at the current occurrence, whereas the stored order starts at occurrence 0.
-  const splitIndex =
-    turnOrder.length - (getUpcomingOccurrence(schedule, context.today).index % turnOrder.length);
-  return {
-    assigneeId: null,
-    rotationIds: [...turnOrder.slice(splitIndex), ...turnOrder.slice(0, splitIndex)],
-  };
+  const { index } = getUpcomingOccurrence(schedule, context.today);
+  return { assigneeId: null, rotationIds: rotateTurnOrder(turnOrder, -index) };
 }
 
 /** Moves the current claim and completion to the new schedule's occurrence, so an edit never re-opens paid work. */
