@@ -46,3 +46,9 @@ export function getCurrentStreakDays(
   const { streakDays, lastCompletionDate } = streak;
   return lastCompletionDate !== null && areConsecutive(lastCompletionDate, today, isPaused) ? streakDays : 0;
 }
+
+/** True when a run ends unless it is extended today. `streakDays` must come from `getCurrentStreakDays`. */
+export function isStreakAtRisk(streak: Streak, today: CalendarDate, isPausedToday: boolean): boolean {
+  const { streakDays, lastCompletionDate } = streak;
+  return streakDays > 0 && lastCompletionDate !== null && lastCompletionDate < today && !isPausedToday;
+}

@@ -1,8 +1,9 @@
 import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
+import { selectApprovers } from '@kaurimi/core/rules/approvers';
 import type { Insertable } from 'kysely';
 import { v7 as createId } from 'uuid';
 
-import { getMember, listParents } from '../../context/guards';
+import { getMember } from '../../context/guards';
 import type { FamilyState, FamilyWriteContext } from '../../context/types';
 import type { MemberRow } from '../../db/tables';
 import { notifyMembers } from '../notifications/notifyMembers';
@@ -10,11 +11,8 @@ import type { RequestRow, RequestTable } from './tables';
 
 type NewRequest = Omit<Insertable<RequestTable>, 'id' | 'familyId' | 'createdAt'> & { id?: string };
 
-/** Nobody approves their own request while another member could. */
 export function listApprovers(state: FamilyState, request: Pick<RequestRow, 'memberId'>): MemberRow[] {
-  const parents = listParents(state);
-  const otherParents = parents.filter((parent) => parent.id !== request.memberId);
-  return otherParents.length > 0 ? otherParents : parents;
+  return selectApprovers(state.members, request.memberId);
 }
 
 export async function insertRequest(context: FamilyWriteContext, input: NewRequest): Promise<RequestRow> {

@@ -1,7 +1,83 @@
-import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import type { ApprovalRequest } from '@kaurimi/core/api/requests';
+import { useState } from 'react';
+
+import { ActionButtons } from '@/components/layout/ActionButtons';
+import { ListFrame } from '@/components/layout/ListFrame';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useFamily } from '@/lib/session/useOverview';
+
+import { ApproveAllSheet } from '../components/ApproveAllSheet';
+import { BatchRefusalSheet } from '../components/BatchRefusalSheet';
+import { DecisionSheet, type DecisionTarget } from '../components/DecisionSheet';
+import { EmptyQueueCard } from '../components/EmptyQueueCard';
+import { HomeSections } from '../components/HomeSections';
+import { QueueDayHeading } from '../components/QueueDayHeading';
+import { QueueMemberHeading } from '../components/QueueMemberHeading';
+import { RequestRow } from '../components/RequestRow';
+import type { QueueItem } from '../queueItems';
+import { useApprovalQueue } from '../useApprovalQueue';
+import { useBatchApproval } from '../useBatchApproval';
 
 export function ParentHomeScreen() {
   const { t } = useLocale();
-  return <ScreenFrame title={t('navigation.tabs.Home')} />;
+  const family = useFamily();
+  const { items, decidableRequests, canDecideFor, retainRequest, clearRetainedRequests } = useApprovalQueue();
+  const batchApproval = useBatchApproval();
+  const [decisionTarget, setDecisionTarget] = useState<DecisionTarget | null>(null);
+  // A snapshot, so that a request that arrives while the sheet is open is not approved unseen.
+  const [batchRequests, setBatchRequests] = useState<ApprovalRequest[] | null>(null);
+  const count = decidableRequests.length;
+
+  function confirmBatch(requests: ApprovalRequest[]): void {
+    setBatchRequests(null);
+    clearRetainedRequests();
+    batchApproval.mutate(requests);
+  }
+
+  function renderItem({ item }: { item: QueueItem }) {
+    if (item.type === 'member') return <QueueMemberHeading member={item.member} />;
+    if (item.type === 'day') return <QueueDayHeading date={item.date} />;
+    return (
+      <RequestRow
+        request={item.request}
+        savePercent={item.member.savePercent}
+        savingsLocked={item.member.savingsLocked}
+        canDecide={canDecideFor(item.member.id)}
+        onDecided={retainRequest}
+        onOpenSheet={setDecisionTarget}
+      />
+    );
+  }
+
+  const approveAllButton = {
+    label: t('approvals.batch.open'),
+    onPress: () => setBatchRequests(decidableRequests),
+  };
+  return (
+    <>
+      <ListFrame
+        title={family.name}
+        subtitle={count > 0 ? t('approvals.queue.waiting', { count }) : t('approvals.queue.nothingWaiting')}
+        items={items}
+        getItemKey={(item) => item.key}
+        renderItem={renderItem}
+        emptyState={<EmptyQueueCard />}
+        afterItems={<HomeSections />}
+        footer={count > 1 && <ActionButtons primary={approveAllButton} error={batchApproval.error} />}
+      />
+      {decisionTarget && (
+        <DecisionSheet target={decisionTarget} onDecided={retainRequest} onClose={() => setDecisionTarget(null)} />
+      )}
+      {batchRequests && (
+        <ApproveAllSheet
+          requests={batchRequests}
+          onConfirm={() => confirmBatch(batchRequests)}
+          onClose={() => setBatchRequests(null)}
+        />
+      )}
+      {batchApproval.data && batchApproval.data.refusals.length > 0 && (
+        <BatchRefusalSheet result={batchApproval.data} onClose={batchApproval.reset} />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,35 @@
+import { Row } from '@/components/layout/Row';
+import { PulseOnChange } from '@/components/motion/PulseOnChange';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { StatTile } from '@/components/ui/StatTile';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { useOverview } from '@/lib/session/useOverview';
+
+import { calculateTotalCoins } from '../calculateTotalCoins';
+import { MemberBalanceRow } from './MemberBalanceRow';
+
+export function FamilyBalancesCard() {
+  const { t, formatCoinValue } = useLocale();
+  const { family, members } = useOverview();
+  const familyTotal = members.reduce((sum, member) => sum + calculateTotalCoins(member), 0);
+  const earners = members.filter((member) => !member.hasParentRights);
+  const parents = members.filter((member) => member.hasParentRights);
+  return (
+    <Card overline={t('navigation.sections.family')} title={t('approvals.balances.title')}>
+      {[...earners, ...parents].map((member) => (
+        <MemberBalanceRow key={member.id} member={member} />
+      ))}
+      <Row>
+        <StatTile
+          label={t('approvals.balances.owed')}
+          note={t('approvals.balances.owedNote', { count: familyTotal })}
+        >
+          <PulseOnChange value={familyTotal}>
+            <AppText variant="title">{formatCoinValue(familyTotal, family)}</AppText>
+          </PulseOnChange>
+        </StatTile>
+      </Row>
+    </Card>
+  );
+}
