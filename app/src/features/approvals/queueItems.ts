@@ -30,7 +30,11 @@ function buildMemberItems(member: Member, requests: ApprovalRequest[], timeZone:
 }
 
 /** Flattens `requests` into list items, grouped by member and then by day, oldest first. */
-export function buildQueueItems(requests: ApprovalRequest[], members: Member[], timeZone: string): QueueItem[] {
+export function buildQueueItems(
+  requests: ApprovalRequest[],
+  members: Member[],
+  timeZone: string,
+): QueueItem[] {
   return members.flatMap((member) => {
     const memberRequests = requests.filter((request) => request.memberId === member.id);
     return memberRequests.length > 0 ? buildMemberItems(member, memberRequests, timeZone) : [];

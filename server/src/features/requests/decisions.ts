@@ -82,7 +82,8 @@ export function approveAutomatically(context: MemberWriteContext, request: Reque
   return applyApproval(context, request, null, {});
 }
 
-async function closeRequest(
+/** Releases what a pending request reserved and closes it. The caller checks the viewer's rights. */
+export async function closeRequest(
   context: MemberWriteContext,
   request: RequestRow,
   status: 'rejected' | 'cancelled',

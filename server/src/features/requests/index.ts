@@ -1,3 +1,4 @@
+import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
 import { requestEndpoints } from '@kaurimi/core/api/requests';
 
 import { assertParent, getMemberName, getVisibleMember } from '../../context/guards';
@@ -22,6 +23,10 @@ export const requestsFeature: Feature = {
       if (query.type) builder = builder.where('type', '=', query.type);
       if (query.memberId || !context.viewer.hasParentRights) {
         builder = builder.where('memberId', '=', getVisibleMember(context, query.memberId).id);
+      }
+      if (!context.viewer.hasParentRights) {
+        // An earner learns of a gift only once it is approved.
+        builder = builder.where((eb) => eb('type', '<>', 'gift').or('status', '=', 'approved'));
       }
       const requests = await builder.orderBy('sequence', 'desc').limit(PAGE_QUERY_LIMIT).execute();
       return buildPage(
@@ -59,6 +64,9 @@ export const requestsFeature: Feature = {
     defineRoute(requestEndpoints.getReceipt, async (context, { params }) => {
       const request = await getRequest(context, params.id);
       if (request.memberId !== context.viewer.id) assertParent(context);
+      if (request.type === 'gift' && request.status !== 'approved' && !context.viewer.hasParentRights) {
+        throw new RefusalError(refusals.notFound);
+      }
       const transactions = await context.db
         .selectFrom('transactions')
         .selectAll()

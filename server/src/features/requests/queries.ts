@@ -12,7 +12,7 @@ const selectRequest = defineStatement<RequestRow>(
 const selectPendingRequests = defineStatement<RequestRow>(
   'select_pending_requests',
   `select ${REQUEST_COLUMNS} from requests
-   where family_id = $1 and status = 'pending' and ($2 or member_id = $3)
+   where family_id = $1 and status = 'pending' and ($2 or (member_id = $3 and type <> 'gift'))
    order by sequence limit ${MAX_QUEUE_LENGTH}`,
 );
 

@@ -51,7 +51,9 @@ export function ApprovalPreview({ request, coins, savePercent }: ApprovalPreview
         <Notice
           tone="warning"
           icon="time"
-          message={t('approvals.sheet.backdated', { time: formatInstant(request.createdAt, family.timeZone) })}
+          message={t('approvals.sheet.backdated', {
+            time: formatInstant(request.createdAt, family.timeZone),
+          })}
         />
       )}
       <Row gap="sm" align="stretch" wrap>

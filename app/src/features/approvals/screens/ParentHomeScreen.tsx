@@ -66,7 +66,11 @@ export function ParentHomeScreen() {
         footer={count > 1 && <ActionButtons primary={approveAllButton} error={batchApproval.error} />}
       />
       {decisionTarget && (
-        <DecisionSheet target={decisionTarget} onDecided={retainRequest} onClose={() => setDecisionTarget(null)} />
+        <DecisionSheet
+          target={decisionTarget}
+          onDecided={retainRequest}
+          onClose={() => setDecisionTarget(null)}
+        />
       )}
       {batchRequests && (
         <ApproveAllSheet
