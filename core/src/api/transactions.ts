@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { defineEndpoint } from './endpoint';
+import { createPageSchema, dateSchema, idSchema } from './fields';
+
 export const transactionKindSchema = z.enum([
   'reward',
   'allowance',
@@ -55,3 +58,38 @@ export const transactionSchema = z.object({
   createdAt: z.string(),
 });
 export type Transaction = z.infer<typeof transactionSchema>;
+
+/** Carries the member's name, because history outlives membership. */
+export const historyEntrySchema = transactionSchema.extend({ memberName: z.string() });
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+
+/** `from` and `to` are inclusive dates in the family's time zone. */
+const transactionFilterSchema = z
+  .object({ memberId: idSchema, kind: transactionKindSchema, from: dateSchema, to: dateSchema })
+  .partial();
+export type TransactionFilter = z.infer<typeof transactionFilterSchema>;
+
+/** `<createdAt in epoch milliseconds>-<id>` of the last row of the previous page. */
+const transactionCursorSchema = z.string().regex(/^\d{1,13}-\d{1,15}$/);
+
+export const transactionEndpoints = {
+  list: defineEndpoint({
+    method: 'GET',
+    path: '/transactions',
+    summary: "List transactions, newest first. Without parent rights, only the caller's own",
+    access: 'member',
+    query: transactionFilterSchema.extend({ cursor: transactionCursorSchema.optional() }),
+    response: createPageSchema(historyEntrySchema),
+  }),
+  exportCsv: defineEndpoint({
+    method: 'GET',
+    path: '/transactions.csv',
+    summary: 'Stream every page of GET /transactions as one CSV file. Available on every plan',
+    access: 'member',
+    query: transactionFilterSchema,
+  }),
+};
+
+export function getCsvFileName(today: string): string {
+  return `kaurimi-transactions-${today}.csv`;
+}

@@ -3,6 +3,7 @@ import { requestRefusals } from '@kaurimi/core/api/requests';
 
 import { getMember } from '../../context/guards';
 import type { MemberWriteContext } from '../../context/types';
+import { advanceChallenges, revertChallengeProgress } from '../challenges/progress';
 import { notifyMembers } from '../notifications/notifyMembers';
 import { getRequestCause } from '../requests/requestCause';
 import type { RequestRow } from '../requests/tables';
@@ -40,6 +41,7 @@ export const completionHandler: RequestHandler = {
         },
       });
     }
+    await advanceChallenges(context, request, workDate);
     return { approvedOn: context.today, paidCoins: coins, savePercent: member.savePercent };
   },
 };
@@ -55,6 +57,7 @@ export async function reverseCompletion(context: MemberWriteContext, request: Re
   }
   await recalculateStreak(context, member);
   setTaskCompletedAt(context, request, null);
+  revertChallengeProgress(context, request);
   notifyMembers(context, [member], {
     topic: 'tasks',
     messageKey: 'events.approvalUndone',

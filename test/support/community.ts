@@ -1,0 +1,35 @@
+import { createFamily, signIn } from './families';
+
+export function createPremiumFamily(server, fields = {}) {
+  return createFamily(server, { plan: 'premium', ...fields });
+}
+
+export function lapsePremium(server, family) {
+  return server.query("update families set plan = 'free', premium_lapsed_at = $2 where id = $1", [
+    family.id,
+    server.clock.now(),
+  ]);
+}
+
+/** Links `relative`, or a new user with no family, to `members`. */
+export async function linkRelative(server, parent, members, relative = undefined) {
+  const link = await createLinkCode(parent, members);
+  relative ??= await signIn(server);
+  await relative.post('/relative/links', { code: link.code });
+  return { link, relative };
+}
+
+export function createLinkCode(parent, members) {
+  return parent.post('/family-links', { relativeName: 'Grandma', memberIds: members.map(({ id }) => id) });
+}
+
+/** The default end date is the Sunday after TEST_START_TIME. */
+export function createChallenge(parent, fields = {}) {
+  return parent.post('/challenges', {
+    title: 'Spring clean',
+    targetCount: 2,
+    reward: 100,
+    endDate: '2027-03-07',
+    ...fields,
+  });
+}
