@@ -1,15 +1,18 @@
 import { z } from 'zod';
 
 import { MAX_BALANCE, MAX_INTEREST_PERCENT } from '../rules/limits';
+import { platformSchema } from './auth';
 import { defineEndpoint } from './endpoint';
 import {
   createDecimalSchema,
   createPageSchema,
   dateSchema,
   idParamsSchema,
+  idSchema,
   languageSchema,
   nameSchema,
 } from './fields';
+import { defineRefusal } from './refusals';
 
 export const roleSchema = z.enum(['parent', 'child', 'adult']);
 export type Role = z.infer<typeof roleSchema>;
@@ -62,6 +65,24 @@ export const memberSchema = memberProfileSchema.extend({
 });
 export type Member = z.infer<typeof memberSchema>;
 
+/** One signed-in device. */
+export const memberSessionSchema = z.object({
+  id: z.string(),
+  platform: platformSchema,
+  createdAt: z.string(),
+  /** Accurate to one hour. */
+  lastUsedAt: z.string(),
+  isCurrent: z.boolean(),
+});
+export type MemberSession = z.infer<typeof memberSessionSchema>;
+
+export const memberRefusals = {
+  birthdayInFuture: defineRefusal(400, 'invalid_input', 'members.refusals.birthdayInFuture'),
+  ownerProtected: defineRefusal(403, 'owner_protected', 'members.refusals.ownerProtected'),
+  adultRequired: defineRefusal(409, 'adult_required', 'members.refusals.adultRequired'),
+  lastParent: defineRefusal(409, 'last_parent', 'members.refusals.lastParent'),
+};
+
 export const memberEndpoints = {
   list: defineEndpoint({
     method: 'GET',
@@ -76,7 +97,12 @@ export const memberEndpoints = {
     summary: 'Add a member and issue an invite code. Adding a parent requires the PIN',
     access: 'parent',
     isSensitive: true,
-    body: z.object({ name: nameSchema, role: roleSchema, birthday: dateSchema.nullish() }),
+    body: z.object({
+      name: nameSchema,
+      role: roleSchema,
+      birthday: dateSchema.nullish(),
+      avatarPhotoId: idSchema.nullish(),
+    }),
     response: memberSchema,
   }),
   update: defineEndpoint({
@@ -89,6 +115,7 @@ export const memberEndpoints = {
       .object({
         name: nameSchema,
         birthday: dateSchema.nullable(),
+        avatarPhotoId: idSchema.nullable(),
         savePercent: savePercentSchema,
         interestRatePct: interestRateSchema,
         interestPeriod: interestPeriodSchema,
@@ -99,5 +126,45 @@ export const memberEndpoints = {
       })
       .partial(),
     response: memberSchema,
+  }),
+  issueInvite: defineEndpoint({
+    method: 'POST',
+    path: '/members/:id/invite',
+    summary: "Replace a member's invite code. Requires the PIN when the member has parent rights",
+    access: 'parent',
+    isSensitive: true,
+    params: idParamsSchema,
+    response: z.object({ inviteCode: z.string() }),
+  }),
+  setParentRights: defineEndpoint({
+    method: 'PUT',
+    path: '/members/:id/parent-rights',
+    summary: "Grant or revoke an adult's parent rights",
+    access: 'parentWithPin',
+    params: idParamsSchema,
+    body: z.object({ hasParentRights: z.boolean() }),
+    response: memberSchema,
+  }),
+  listSessions: defineEndpoint({
+    method: 'GET',
+    path: '/members/:id/sessions',
+    summary: 'List the devices that are signed in as a member, most recently used first',
+    access: 'parent',
+    params: idParamsSchema,
+    response: createPageSchema(memberSessionSchema),
+  }),
+  revokeSession: defineEndpoint({
+    method: 'DELETE',
+    path: '/members/:id/sessions/:sessionId',
+    summary: 'Sign a device out. Requires the PIN when the member has parent rights',
+    access: 'parent',
+    params: idParamsSchema.extend({ sessionId: idSchema }),
+  }),
+  remove: defineEndpoint({
+    method: 'DELETE',
+    path: '/members/:id',
+    summary: 'Remove a member from the family. Their history stays',
+    access: 'parentWithPin',
+    params: idParamsSchema,
   }),
 };

@@ -6,6 +6,9 @@ import { defineRoute } from '../../http/route';
 import { issueInviteCode } from '../auth/invites';
 import type { Feature } from '../types';
 import { insertMember } from './insertMember';
+import { listMemberSessions, revokeMemberSession } from './memberSessions';
+import { setParentRights } from './parentRights';
+import { assertBirthdayNotInFuture, replaceAvatar } from './profile';
 import { serializeMember, serializeProfile } from './serializeMember';
 import { updateMemberSettings } from './updateMemberSettings';
 
@@ -23,15 +26,42 @@ export const membersFeature: Feature = {
     }),
 
     defineRoute(memberEndpoints.create, async (context, { body }) => {
+      assertBirthdayNotInFuture(context, body.birthday);
       if (body.role === 'parent') assertPinUnlocked(context);
       const member = await insertMember(context, body);
+      if (body.avatarPhotoId) await replaceAvatar(context, member, body.avatarPhotoId);
       return { ...serializeMember(context, member), inviteCode: await issueInviteCode(context, member.id) };
     }),
 
     defineRoute(memberEndpoints.update, async (context, { params, body }) => {
+      const { avatarPhotoId, ...settings } = body;
       const member = getMember(context, params.id);
-      await updateMemberSettings(context, member, body);
+      assertBirthdayNotInFuture(context, settings.birthday);
+      if (avatarPhotoId !== undefined) await replaceAvatar(context, member, avatarPhotoId);
+      await updateMemberSettings(context, member, settings);
       return serializeMember(context, member);
+    }),
+
+    defineRoute(memberEndpoints.issueInvite, async (context, { params }) => {
+      const member = getMember(context, params.id);
+      if (member.hasParentRights) assertPinUnlocked(context);
+      return { inviteCode: await issueInviteCode(context, member.id) };
+    }),
+
+    defineRoute(memberEndpoints.setParentRights, async (context, { params, body }) => {
+      const member = getMember(context, params.id);
+      await setParentRights(context, member, body.hasParentRights);
+      return serializeMember(context, member);
+    }),
+
+    defineRoute(memberEndpoints.listSessions, async (context, { params }) =>
+      buildSinglePage(await listMemberSessions(context, getMember(context, params.id))),
+    ),
+
+    defineRoute(memberEndpoints.revokeSession, async (context, { params }) => {
+      const member = getMember(context, params.id);
+      if (member.hasParentRights) assertPinUnlocked(context);
+      await revokeMemberSession(context, member, params.sessionId);
     }),
   ],
 };

@@ -1,6 +1,7 @@
 import type { Role } from '@kaurimi/core/api/members';
 import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
 import { FREE_PLAN_MEMBER_LIMIT } from '@kaurimi/core/rules/limits';
+import { isMemberLimitReached } from '@kaurimi/core/rules/members';
 import { v7 as createId } from 'uuid';
 
 import type { FamilyWriteContext } from '../../context/types';
@@ -13,7 +14,7 @@ interface NewMember {
 }
 
 export async function insertMember(context: FamilyWriteContext, input: NewMember): Promise<MemberRow> {
-  if (context.family.plan === 'free' && context.members.length >= FREE_PLAN_MEMBER_LIMIT) {
+  if (isMemberLimitReached(context.family.plan, context.members.length)) {
     throw new RefusalError(refusals.memberLimit, { limit: FREE_PLAN_MEMBER_LIMIT });
   }
   const member = await context.db

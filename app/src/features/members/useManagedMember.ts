@@ -1,0 +1,9 @@
+import type { Member } from '@kaurimi/core/api/members';
+
+import { useOverview } from '@/lib/session/useOverview';
+
+/** Returns undefined when the member was removed or the viewer has no parent rights. */
+export function useManagedMember(memberId: string | undefined): Member | undefined {
+  const { viewer, members } = useOverview();
+  return viewer.hasParentRights ? members.find(({ id }) => id === memberId) : undefined;
+}
