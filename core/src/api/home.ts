@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import { familySchema } from './family';
 import { languageSchema } from './fields';
+import { goalSchema } from './goals';
 import { memberProfileSchema, memberSchema } from './members';
 import { approvalRequestSchema } from './requests';
 import { taskPauseSchema, taskSchema } from './tasks';
@@ -19,6 +20,8 @@ export const overviewSchema = z.object({
   /** Oldest first. Excludes one-time tasks approved more than a day ago. */
   tasks: z.array(taskSchema),
   activePauses: z.array(taskPauseSchema),
+  /** The goals that are not closed, oldest first: all for a parent, otherwise those the viewer has a part in. */
+  goals: z.array(goalSchema),
   /** Oldest first. */
   pendingRequests: z.array(approvalRequestSchema),
   /** The viewer's own latest approved completions, newest first. */

@@ -5,8 +5,8 @@ import { MAX_BALANCE } from '@kaurimi/core/rules/limits';
 
 import { requireFound } from '../context/guards';
 import type { FamilyWriteContext } from '../context/types';
-import { defineStatement } from '../db/connection';
 import type { MemberRow } from '../db/tables';
+import { insertEntries, insertEntriesWithGoals } from './statements';
 
 /** The database accepts one posting, and one reversal, for each distinct cause. */
 export interface LedgerCause {
@@ -25,6 +25,8 @@ export interface LedgerEntry {
   coins: number;
   /** Required exactly when `bucket` is `goal`. */
   goalId?: string | null;
+  /** Marks goal coins that a parent chipped in. They count for the goal, but not for `goalBalance`. */
+  isChipIn?: boolean;
   note?: string;
   counterpartyName?: string | null;
   /** Set when the coins count as earned. */
@@ -34,33 +36,6 @@ export interface LedgerEntry {
 type Balances = Pick<MemberRow, 'spendable' | 'savings' | 'goalBalance' | 'lifetimeEarned'>;
 
 const BALANCE_COLUMNS = { spendable: 'spendable', savings: 'savings', goal: 'goalBalance' } as const;
-
-// The balance update is derived from the inserted rows, so the two cannot diverge.
-const insertEntries = defineStatement(
-  'insert_ledger_entries',
-  `with inserted as (
-     insert into transactions (family_id, cause_type, cause_id, cause_key, is_reversal, created_at,
-       entry_index, member_id, kind, bucket, coins, goal_id, note, counterparty_name, earned_on)
-     select $1, $2, $3, $4, $5, $6,
-       "entryIndex", "memberId", kind, bucket, coins, "goalId", coalesce(note, ''), "counterpartyName", "earnedOn"
-     from json_to_recordset($7) as entry("entryIndex" integer, "memberId" uuid, kind text, bucket text,
-       coins bigint, "goalId" uuid, note text, "counterpartyName" text, "earnedOn" date)
-     returning member_id, bucket, coins, earned_on
-   ), totals as (
-     select member_id,
-       coalesce(sum(coins) filter (where bucket = 'spendable'), 0) as spendable,
-       coalesce(sum(coins) filter (where bucket = 'savings'), 0) as savings,
-       coalesce(sum(coins) filter (where bucket = 'goal'), 0) as goal,
-       coalesce(sum(coins) filter (where earned_on is not null), 0) as earned
-     from inserted group by member_id
-   )
-   update members set
-     spendable = members.spendable + totals.spendable,
-     savings = members.savings + totals.savings,
-     goal_balance = members.goal_balance + totals.goal,
-     lifetime_earned = members.lifetime_earned + totals.earned
-   from totals where members.id = totals.member_id and members.family_id = $1`,
-);
 
 /** Returns how many more coins `bucket` can take before it reaches MAX_BALANCE. */
 export function getRemainingCapacity(member: MemberRow, bucket: Bucket): number {
@@ -99,12 +74,13 @@ export function postEntries(context: FamilyWriteContext, cause: LedgerCause, ent
   const memberIds = new Set(nonZeroEntries.map((entry) => entry.memberId));
   const updates = [...memberIds].map((memberId) => {
     const member = requireFound(context.allMembers.find(({ id }) => id === memberId));
-    const memberEntries = nonZeroEntries.filter((entry) => entry.memberId === memberId);
+    const memberEntries = nonZeroEntries.filter((entry) => entry.memberId === memberId && !entry.isChipIn);
     return { member, balances: calculateBalances(member, memberEntries) };
   });
   for (const { member, balances } of updates) Object.assign(member, balances);
 
-  context.pipelineStatement(insertEntries, [
+  const hasGoalEntries = nonZeroEntries.some((entry) => entry.bucket === 'goal');
+  context.pipelineStatement(hasGoalEntries ? insertEntriesWithGoals : insertEntries, [
     context.family.id,
     cause.type,
     cause.id,

@@ -26,7 +26,7 @@ interface ProgressBarProps {
   target: number;
   /** What a screen reader announces. Defaults to the percentage. */
   valueText?: string;
-  /** A larger, unconfirmed value, drawn translucent. */
+  /** An unconfirmed value. The span between it and `value` is drawn translucent. */
   previewValue?: number;
   /** Parts of `value`, drawn side by side. */
   segments?: ProgressSegment[];
@@ -82,9 +82,17 @@ export function ProgressBar({
       style={[styles.track, { height, backgroundColor: palette.track }]}
     >
       <Svg width="100%" height={height} viewBox="0 0 100 1" preserveAspectRatio="none">
-        <AnimatedFill percent={getWidthPercent(previewValue)} color={fillColor} opacity={PREVIEW_OPACITY} />
+        <AnimatedFill
+          percent={getWidthPercent(Math.max(value, previewValue))}
+          color={fillColor}
+          opacity={PREVIEW_OPACITY}
+        />
         {fills.map((fill) => (
-          <AnimatedFill key={fill.key} percent={getWidthPercent(fill.total)} color={fill.color} />
+          <AnimatedFill
+            key={fill.key}
+            percent={getWidthPercent(Math.min(fill.total, previewValue))}
+            color={fill.color}
+          />
         ))}
         {hasMarks &&
           MARK_PERCENTS.map((mark) => (

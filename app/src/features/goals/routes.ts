@@ -1,3 +1,10 @@
 import type { ScreenMap } from '@/navigation/types';
 
+declare module '@/navigation/types' {
+  interface StackParams {
+    /** `goalId` edits a goal. `memberId` preselects the owner of a new one. */
+    GoalForm: { goalId?: string; memberId?: string } | undefined;
+  }
+}
+
 export const goalsScreens: ScreenMap = {};

@@ -6,6 +6,8 @@ import type { MemberContext } from '../../context/types';
 import { defineRoute } from '../../http/route';
 import { serializeFamily } from '../family/serializeFamily';
 import { hasActiveLinks } from '../familyLinks/queries';
+import { listVisibleOpenGoals } from '../goals/queries';
+import { serializeGoal } from '../goals/serializeGoal';
 import { serializeMember, serializeProfile } from '../members/serializeMember';
 import { countUnreadNotifications } from '../notifications/countUnread';
 import { listVisiblePendingRequests } from '../requests/queries';
@@ -18,8 +20,9 @@ import type { Feature } from '../types';
 
 async function loadOverview(context: MemberContext): Promise<Overview> {
   const { viewer, members } = context;
-  const [tasks, pendingRequests, recentRewards, unreadNotificationCount] = await Promise.all([
+  const [tasks, goals, pendingRequests, recentRewards, unreadNotificationCount] = await Promise.all([
     listCurrentTasks(context).then((rows) => serializeVisibleTasks(context, rows)),
+    listVisibleOpenGoals(context),
     listVisiblePendingRequests(context),
     listRecentRewards(context),
     countUnreadNotifications(context),
@@ -32,6 +35,7 @@ async function loadOverview(context: MemberContext): Promise<Overview> {
     members: (viewer.hasParentRights ? members : [viewer]).map((member) => serializeMember(context, member)),
     tasks,
     activePauses: listActivePauses(context),
+    goals: goals.map((goal) => serializeGoal(context, goal)),
     pendingRequests: pendingRequests.map((request) => serializeRequest(context, request)),
     recentRewards: recentRewards.map((request) => serializeRequest(context, request)),
     unreadNotificationCount,

@@ -5,6 +5,7 @@ import type { FamilyWriteContext } from '../../context/types';
 import type { MemberRow } from '../../db/tables';
 import { type LedgerCause, postEntries } from '../../ledger/postEntries';
 import { reverseEntries } from '../../ledger/reverseEntries';
+import { moveAutoSaveToGoal, reverseAutoSaveMove } from '../goals/autoSave';
 import { awardRankBadges } from './badges';
 
 interface SplitPayment {
@@ -16,7 +17,7 @@ interface SplitPayment {
   earnedOn: CalendarDate | null;
 }
 
-/** Credits `coins` to the member, with their save percentage going to savings. */
+/** Credits `coins` to the member, with their save percentage going to savings and on to their starred goal. */
 export async function payWithAutoSave(
   context: FamilyWriteContext,
   cause: LedgerCause,
@@ -30,9 +31,11 @@ export async function payWithAutoSave(
     { memberId: member.id, kind: 'autosave', bucket: 'savings', coins: split.savings, note, earnedOn },
   ]);
   awardRankBadges(context, member, previousLifetimeEarned);
+  await moveAutoSaveToGoal(context, cause, member, split.savings);
 }
 
 /** Takes back exactly what `payWithAutoSave` paid for `cause`. Refuses when the coins are gone. */
 export async function reversePayment(context: FamilyWriteContext, cause: LedgerCause): Promise<void> {
+  await reverseAutoSaveMove(context, cause);
   await reverseEntries(context, cause);
 }
