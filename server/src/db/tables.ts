@@ -96,6 +96,8 @@ interface TransactionTable {
   causeId: string;
   causeKey: string;
   isReversal: boolean;
+  /** True on goal rows that hold a parent's chip-in. They are not part of the member's goalBalance. */
+  isChipIn: Generated<boolean>;
   entryIndex: number;
   /** Non-null on rows that count as earned: the family-local date that they count for. */
   earnedOn: string | null;
