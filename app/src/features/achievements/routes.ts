@@ -1,3 +1,5 @@
 import type { ScreenMap } from '@/navigation/types';
 
-export const achievementsScreens: ScreenMap = {};
+import { AchievementsScreen } from './screens/AchievementsScreen';
+
+export const achievementsScreens: ScreenMap = { Achievements: AchievementsScreen };

@@ -1,3 +1,17 @@
 import type { ScreenMap } from '@/navigation/types';
 
-export const tasksScreens: ScreenMap = {};
+import { ProposeTaskScreen } from './screens/ProposeTaskScreen';
+import { ReceiptScreen } from './screens/ReceiptScreen';
+import { TaskScreen } from './screens/TaskScreen';
+
+declare module '@/navigation/types' {
+  interface StackParams {
+    ProposeTask: undefined;
+  }
+}
+
+export const tasksScreens: ScreenMap = {
+  Task: TaskScreen,
+  ProposeTask: ProposeTaskScreen,
+  Receipt: ReceiptScreen,
+};

@@ -25,3 +25,11 @@ export function formatRecurrence(task: Task, { t, formatDate }: Locale): string 
 export function formatDueTime(dueAt: string, timeZone: string, today: CalendarDate, locale: Locale): string {
   return locale.formatInstant(dueAt, timeZone, getLocalDate(dueAt, timeZone) === today ? 'time' : 'dateTime');
 }
+
+/** Explains the saved amount. The fraction is for display only. */
+export function formatRounding(coins: number, savePercent: number, { t, formatPercent }: Locale): string {
+  const { savings } = splitReward(coins, savePercent);
+  const exactSavings = (coins * savePercent) / 100;
+  const messageKey = exactSavings === savings ? 'tasks.receipt.exact' : 'tasks.receipt.rounded';
+  return t(messageKey, { percent: formatPercent(savePercent), coins, exactSavings, savings });
+}

@@ -1,4 +1,5 @@
 import { isActionableStatus, type Task } from '@kaurimi/core/api/tasks';
+import { isPausedOn } from '@kaurimi/core/rules/pauses';
 
 import { useMatchingTasks } from '@/features/tasks/localTask';
 import { isAvailableTo } from '@/features/tasks/taskPermissions';
@@ -19,5 +20,6 @@ export function useTodayTasks() {
     today,
     (task) => isAvailableTo(task, viewer.id) && (isActionableStatus(task.status) || isCompletedTask(task)),
   );
-  return { today, tasks: useStableTaskList(tasks, matchingTasks, `${today}:${activePauses.length}`) };
+  const pause = activePauses.find((activePause) => isPausedOn([activePause], viewer.id, today));
+  return { today, pause, tasks: useStableTaskList(tasks, matchingTasks, `${today}:${pause?.id}`) };
 }

@@ -5,7 +5,9 @@ import { TaskCard } from '@/features/tasks/components/TaskCard';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { useNewRewards } from '../useNewRewards';
 import { useTodayTasks } from '../useTodayTasks';
+import { RewardCelebration } from './RewardCelebration';
 
 // The section is not virtualized; the Tasks tab lists the rest.
 const MAX_CARD_COUNT = 8;
@@ -15,10 +17,12 @@ export function OwnTasksSection() {
   const { t } = useLocale();
   const navigation = useAppNavigation();
   const { tasks, today } = useTodayTasks();
+  const { rewards, dismissRewards } = useNewRewards();
   if (tasks.length === 0) return null;
   return (
     <Column>
       <CardHeading title={t('today.ownTasks')} />
+      {rewards.length > 0 && <RewardCelebration rewards={rewards} onDismiss={dismissRewards} />}
       {tasks.slice(0, MAX_CARD_COUNT).map((task) => (
         <TaskCard key={task.id} task={task} today={today} />
       ))}

@@ -1,0 +1,53 @@
+import type { Member } from '@kaurimi/core/api/members';
+import type { Task } from '@kaurimi/core/api/tasks';
+import { useRef, useState } from 'react';
+
+import { ChoiceGroup } from '@/components/form/ChoiceGroup';
+import { ActionButtons } from '@/components/layout/ActionButtons';
+import { Avatar } from '@/components/ui/Avatar';
+import { useLocale } from '@/lib/i18n/useLocale';
+
+import { useTaskActions } from '../useTaskActions';
+import { SplitTiles } from './SplitTiles';
+
+interface CompleteForMemberFormProps {
+  task: Task;
+  members: Member[];
+  onSubmitted(): void;
+}
+
+export function CompleteForMemberForm({ task, members, onSubmitted }: CompleteForMemberFormProps) {
+  const { t } = useLocale();
+  const { completeTask } = useTaskActions();
+  // With several members nobody is preselected, so that a hurried tap cannot pay the wrong one.
+  const [memberId, setMemberId] = useState(members.length === 1 ? members[0]?.id : undefined);
+  const member = members.find(({ id }) => id === memberId);
+  const isSubmitted = useRef(false);
+
+  function submitCompletion(): void {
+    // The button stays on screen while the sheet closes.
+    if (isSubmitted.current) return;
+    isSubmitted.current = true;
+    completeTask(task, { memberId, approve: true });
+    onSubmitted();
+  }
+
+  return (
+    <>
+      <ChoiceGroup
+        label={t('tasks.completeFor.member')}
+        choices={members.map((choice) => ({
+          value: choice.id,
+          label: choice.name,
+          leading: <Avatar member={choice} size={28} />,
+        }))}
+        value={memberId}
+        onChange={setMemberId}
+      />
+      {member && <SplitTiles coins={task.reward} savePercent={member.savePercent} />}
+      <ActionButtons
+        primary={{ label: t('tasks.completeFor.submit'), onPress: submitCompletion, isDisabled: !member }}
+      />
+    </>
+  );
+}

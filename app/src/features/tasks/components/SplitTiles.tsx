@@ -1,0 +1,22 @@
+import { splitReward } from '@kaurimi/core/rules/split';
+
+import { Row } from '@/components/layout/Row';
+import { CoinAmount } from '@/components/ui/CoinAmount';
+import { StatTile } from '@/components/ui/StatTile';
+import { useLocale } from '@/lib/i18n/useLocale';
+
+/** Previews how a reward is split, with the rule that the server pays with. */
+export function SplitTiles({ coins, savePercent }: { coins: number; savePercent: number }) {
+  const { t, formatPercent } = useLocale();
+  const { spendable, savings } = splitReward(coins, savePercent);
+  return (
+    <Row gap="sm" align="stretch" wrap>
+      <StatTile label={t('common.bucket.spendable')} tone="accent">
+        <CoinAmount coins={spendable} variant="title" isSigned />
+      </StatTile>
+      <StatTile label={t('tasks.split.savedPercent', { percent: formatPercent(savePercent) })} tone="good">
+        <CoinAmount coins={savings} variant="title" isSigned />
+      </StatTile>
+    </Row>
+  );
+}
