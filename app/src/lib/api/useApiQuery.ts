@@ -31,6 +31,7 @@ export function useApiQuery<E extends Endpoint>(
 export function usePagedApiQuery<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E> & { query: object },
+  { enabled }: Pick<ApiQueryOptions, 'enabled'> = {},
 ) {
   const { api } = useAccountScope();
   return useInfiniteQuery({
@@ -43,6 +44,7 @@ export function usePagedApiQuery<E extends Endpoint>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
+    enabled,
   });
 }
 
