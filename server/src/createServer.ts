@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { MAX_PHOTO_BYTES } from '@kaurimi/core/api/photos';
@@ -43,15 +42,6 @@ export async function createServer(runtime: Runtime): Promise<FastifyInstance> {
   );
   acceptEmptyJsonBodies(server);
 
-  await server.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
   await registerRequestRateLimit(server, runtime.settings.REQUESTS_PER_MINUTE);
   await server.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5 } });
   await server.register(swagger, {

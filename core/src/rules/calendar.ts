@@ -1,18 +1,21 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 
+import { DAY_MS } from './duration';
+
+// Dates parse as UTC midnight, where every day has DAY_MS. dayjs handles months and years.
 dayjs.extend(utc);
 
 /** A calendar date without a time zone, as YYYY-MM-DD. String order equals date order. */
 export type CalendarDate = string;
 export type CalendarPeriod = 'daily' | 'weekly' | 'monthly';
 
-function formatCalendarDate(value: dayjs.Dayjs): CalendarDate {
+function formatCalendarDate(value: Date | dayjs.Dayjs): CalendarDate {
   return value.toISOString().slice(0, 10);
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return formatCalendarDate(dayjs.utc(date).add(dayCount, 'day'));
+  return formatCalendarDate(new Date(Date.parse(date) + dayCount * DAY_MS));
 }
 
 /** Clamps to the last day of a shorter month: 31 January + 1 is 28 February. */
@@ -28,7 +31,7 @@ export function addPeriods(anchor: CalendarDate, period: CalendarPeriod, periodC
 
 /** Negative when `end` is before `start`. */
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
-  return dayjs.utc(end).diff(dayjs.utc(start), 'day');
+  return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }
 
 /** Returns the largest index for which `addPeriods(anchor, period, index)` is not after `date`. */
@@ -41,7 +44,7 @@ export function getPeriodIndex(anchor: CalendarDate, period: CalendarPeriod, dat
 
 /** Returns 1 for Monday to 7 for Sunday. */
 export function getIsoWeekday(date: CalendarDate): number {
-  return dayjs.utc(date).day() || 7;
+  return new Date(date).getUTCDay() || 7;
 }
 
 export function getWeekStart(date: CalendarDate): CalendarDate {

@@ -1,22 +1,24 @@
 import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
-import pLimit, { type LimitFunction } from 'p-limit';
 
-const MAX_QUEUED_WRITES = 100;
+const MAX_WAITING_WRITES = 100;
 
 /** Serializes each family's writes outside the pool, so a stalled family occupies one connection at most. */
 export class FamilyQueue {
-  private readonly queuesByFamilyId = new Map<string, { limit: LimitFunction; writeCount: number }>();
+  /** Has an entry while one of the family's writes runs. Each callback resumes a waiting write. */
+  private readonly waitersByFamilyId = new Map<string, (() => void)[]>();
 
   async run<Result>(familyId: string, write: () => Promise<Result>): Promise<Result> {
-    const queue = this.queuesByFamilyId.get(familyId) ?? { limit: pLimit(1), writeCount: 0 };
-    if (queue.writeCount > MAX_QUEUED_WRITES) throw new RefusalError(refusals.familyBusy);
-    this.queuesByFamilyId.set(familyId, queue);
-    queue.writeCount += 1;
+    const waiters = this.waitersByFamilyId.get(familyId);
+    if (!waiters) this.waitersByFamilyId.set(familyId, []);
+    else if (waiters.length < MAX_WAITING_WRITES) await new Promise<void>((resume) => waiters.push(resume));
+    else throw new RefusalError(refusals.familyBusy);
+
     try {
-      return await queue.limit(write);
+      return await write();
     } finally {
-      queue.writeCount -= 1;
-      if (queue.writeCount === 0) this.queuesByFamilyId.delete(familyId);
+      const resumeNextWrite = this.waitersByFamilyId.get(familyId)?.shift();
+      if (resumeNextWrite) resumeNextWrite();
+      else this.waitersByFamilyId.delete(familyId);
     }
   }
 }

@@ -1,7 +1,7 @@
 import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
 import { getLocalDate } from '@kaurimi/core/rules/timeZone';
 
-import { buildSelectList, defineStatement, type Statement } from '../db/connection';
+import { buildSelectList, defineWideSelect, type Statement } from '../db/connection';
 import type { FamilyRow, MemberRow } from '../db/tables';
 import type { BaseContext, FamilyState, TransactionContext } from './types';
 
@@ -52,9 +52,12 @@ const MEMBER_COLUMNS = buildSelectList<MemberRow>('members', [
 ]);
 
 const SELECT_FAMILY = `select ${FAMILY_COLUMNS} from families where id = $1 and deleted_at is null`;
-const selectFamily = defineStatement<FamilyRow>('select_family', SELECT_FAMILY);
-const selectFamilyForUpdate = defineStatement<FamilyRow>('lock_family', `${SELECT_FAMILY} for no key update`);
-const selectMembers = defineStatement<MemberRow>(
+const selectFamily = defineWideSelect<FamilyRow>('select_family', SELECT_FAMILY);
+const selectFamilyForUpdate = defineWideSelect<FamilyRow>(
+  'lock_family',
+  `${SELECT_FAMILY} for no key update`,
+);
+const selectMembers = defineWideSelect<MemberRow>(
   'select_members',
   `select ${MEMBER_COLUMNS} from members where family_id = $1 order by sequence`,
 );

@@ -6,6 +6,7 @@ import { loadFamilyState, lockFamilyState } from '../context/familyState';
 import { assertParent, assertPinUnlocked } from '../context/guards';
 import { createContext, runTransaction } from '../context/transaction';
 import type { BaseContext, FamilyState, PublicContext, TransactionContext } from '../context/types';
+import { type DatabaseAccess, getClientAccess } from '../db/connection';
 import { limitWrongCodes } from '../security/addressLimits';
 import { parseBearerToken } from './authenticate';
 import {
@@ -63,7 +64,7 @@ function serializeResponse(endpoint: Endpoint, result: unknown): string {
   return endpoint.response ? JSON.stringify(endpoint.response.parse(result)) : '';
 }
 
-function executeInTransaction(route: Route, exchange: HttpExchange): Promise<string> {
+function executeWrite(route: Route, exchange: HttpExchange): Promise<string> {
   const { endpoint } = route;
   const { request, runtime } = exchange;
   const familyId = getRequiredFamilyId(endpoint.access, request);
@@ -89,19 +90,34 @@ function executeInTransaction(route: Route, exchange: HttpExchange): Promise<str
   return runtime.familyQueue.run(familyId, () => runTransaction(runtime, executeOnce));
 }
 
-async function executeWithoutTransaction(route: Route, exchange: HttpExchange): Promise<unknown> {
+async function executeWithoutTransaction(
+  route: Route,
+  exchange: HttpExchange,
+  access?: DatabaseAccess,
+): Promise<unknown> {
   const { endpoint } = route;
   const { request, runtime } = exchange;
   const familyId = getRequiredFamilyId(endpoint.access, request);
-  const baseContext = createContext(runtime);
+  const baseContext = createContext(runtime, access);
   const familyState = familyId ? await loadFamilyState(baseContext, familyId) : null;
   const context = authorizeRequest(endpoint.access, request, baseContext, familyState);
   const result = await route.handle(context, parseRequestInput(endpoint, request), exchange);
   return endpoint.response ? serializeResponse(endpoint, result) : result;
 }
 
+async function executeRead(route: Route, exchange: HttpExchange): Promise<unknown> {
+  const client = await exchange.runtime.pool.connect();
+  try {
+    return await executeWithoutTransaction(route, exchange, getClientAccess(client));
+  } finally {
+    client.release();
+  }
+}
+
+const EXECUTORS = { read: executeRead, write: executeWrite, raw: executeWithoutTransaction };
+
 export async function executeRoute(route: Route, exchange: HttpExchange): Promise<unknown> {
-  const execute = route.isTransactional ? executeInTransaction : executeWithoutTransaction;
+  const execute = EXECUTORS[route.mode];
   const payload = route.endpoint.verifiesCode
     ? await limitWrongCodes(createContext(exchange.runtime), exchange.request, () => execute(route, exchange))
     : await execute(route, exchange);

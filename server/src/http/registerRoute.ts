@@ -9,6 +9,13 @@ import { authenticateToken, parseBearerToken } from './authenticate';
 import { executeRoute } from './executeRoute';
 import type { Route } from './route';
 
+// API replies are never documents, so helmet's document policies apply to the web app only.
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
+
 function buildOpenApiSchema(endpoint: Endpoint): FastifySchema {
   return {
     summary: endpoint.summary,
@@ -34,7 +41,7 @@ export function registerRoute(server: FastifyInstance, runtime: Runtime, route: 
     // Runs before the body is read, so an anonymous caller cannot make the server buffer one.
     async onRequest(request, reply) {
       // The app reads the Date header to correct a wrong device clock.
-      reply.headers({ 'cache-control': 'no-store', date: runtime.services.clock.now().toUTCString() });
+      reply.headers(API_HEADERS).header('date', runtime.services.clock.now().toUTCString());
       if (endpoint.access === 'public') return;
       request.session = await authenticateToken(
         createContext(runtime),

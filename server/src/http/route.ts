@@ -38,7 +38,8 @@ export interface HttpExchange {
 
 export interface Route {
   endpoint: Endpoint;
-  isTransactional: boolean;
+  /** `read` runs on one pipelined connection, `write` in one transaction, and `raw` holds no connection. */
+  mode: 'read' | 'write' | 'raw';
   handle(context: PublicContext, input: unknown, exchange: HttpExchange): unknown;
 }
 
@@ -54,7 +55,7 @@ export function defineRoute<E extends Endpoint>(
     input: ParsedInput<E>,
   ) => EndpointResponse<E> | Promise<EndpointResponse<E>>,
 ): Route {
-  return { endpoint, isTransactional: endpoint.method !== 'GET', handle: handle as Route['handle'] };
+  return { endpoint, mode: endpoint.method === 'GET' ? 'read' : 'write', handle: handle as Route['handle'] };
 }
 
 /**
@@ -69,5 +70,5 @@ export function defineRawRoute<E extends Endpoint>(
     exchange: HttpExchange,
   ) => Promise<E extends { response: unknown } ? EndpointResponse<E> : unknown>,
 ): Route {
-  return { endpoint, isTransactional: false, handle: handle as Route['handle'] };
+  return { endpoint, mode: 'raw', handle: handle as Route['handle'] };
 }

@@ -1,3 +1,4 @@
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
@@ -10,6 +11,15 @@ export async function registerWebApp(server: FastifyInstance, webAppDirectory: s
   server.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect(`${WEB_APP_PREFIX}/`));
   await server.register(
     async (scope) => {
+      await scope.register(helmet, {
+        contentSecurityPolicy: {
+          directives: {
+            imgSrc: ["'self'", 'data:', 'blob:'],
+            connectSrc: ["'self'", 'data:', 'blob:'],
+            upgradeInsecureRequests: null,
+          },
+        },
+      });
       await scope.register(fastifyStatic, {
         root: webAppDirectory,
         cacheControl: false,
