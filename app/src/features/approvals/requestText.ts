@@ -1,8 +1,8 @@
 import type { Family } from '@kaurimi/core/api/family';
 import type { ApprovalRequest } from '@kaurimi/core/api/requests';
 import type { Translate } from '@kaurimi/core/i18n/options';
-import { splitReward } from '@kaurimi/core/rules/split';
 
+import { formatSplit } from '@/features/tasks/taskText';
 import type { Locale } from '@/lib/i18n/useLocale';
 
 export function getRequestTitle(request: ApprovalRequest, t: Translate): string {
@@ -16,13 +16,12 @@ export function getRequestDetail(
   request: ApprovalRequest,
   savePercent: number,
   family: Family,
-  { t, formatMoney }: Locale,
+  locale: Locale,
 ): string {
+  const { t, formatMoney } = locale;
   switch (request.type) {
-    case 'completion': {
-      const split = splitReward(request.paidCoins ?? request.coins, request.savePercent ?? savePercent);
-      return t('approvals.request.split', { ...split });
-    }
+    case 'completion':
+      return formatSplit(request.paidCoins ?? request.coins, savePercent, locale);
     case 'proposal':
       return t('approvals.request.proposal');
     case 'gift':

@@ -1,3 +1,15 @@
+import { MemberOverviewScreen } from '@/features/memberOverview/screens/MemberOverviewScreen';
 import type { ScreenMap } from '@/navigation/types';
 
-export const approvalsScreens: ScreenMap = {};
+import { RecentApprovalsScreen } from './screens/RecentApprovalsScreen';
+
+declare module '@/navigation/types' {
+  interface StackParams {
+    RecentApprovals: undefined;
+  }
+}
+
+export const approvalsScreens: ScreenMap = {
+  MemberOverview: MemberOverviewScreen,
+  RecentApprovals: RecentApprovalsScreen,
+};

@@ -1,12 +1,12 @@
 import { type ApprovalRequest, requestEndpoints } from '@kaurimi/core/api/requests';
 import { useMutation } from '@tanstack/react-query';
 
+import { playSuccessHaptic } from '@/lib/haptics';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useActionQueue } from '@/lib/queue/useActionQueue';
 import { useIsServerReachable } from '@/lib/session/accountScope';
 import { useProfiles } from '@/lib/session/useOverview';
 
-import { playApprovalHaptic } from './playApprovalHaptic';
 import { getRequestTitle } from './requestText';
 import { hasUnsyncedDecision } from './unsyncedStatus';
 
@@ -55,7 +55,7 @@ export function useBatchApproval() {
       const { actions } = queue.store.getState();
       const undecidedRequests = requests.filter(({ id }) => !hasUnsyncedDecision(actions, id));
       if (undecidedRequests.length === 0) return null;
-      playApprovalHaptic();
+      playSuccessHaptic();
       return isReachable ? submitBatch(undecidedRequests) : enqueueSeparately(undecidedRequests);
     },
   });

@@ -2,24 +2,18 @@ import { type ApprovalOptions, type ApprovalRequest, requestEndpoints } from '@k
 import { useMutation } from '@tanstack/react-query';
 
 import { useServerCall } from '@/features/auth/useServerCall';
+import { playSuccessHaptic } from '@/lib/haptics';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useAccountScope } from '@/lib/session/accountScope';
 import { useProfile } from '@/lib/session/useOverview';
 
-import { playApprovalHaptic } from './playApprovalHaptic';
 import { getRequestTitle } from './requestText';
 import { getUnsyncedStatus, hasUnsyncedDecision } from './unsyncedStatus';
 import type { RetainRequest } from './useRetainedRequests';
 
-interface DecisionOptions {
-  /** The requester's savings lock. With it, approving a goal redemption requires the PIN. */
-  savingsLocked?: boolean;
-  onDecided?: RetainRequest;
-}
-
-export function useRequestDecision(request: ApprovalRequest, { savingsLocked, onDecided }: DecisionOptions) {
+export function useRequestDecision(request: ApprovalRequest, onDecided: RetainRequest) {
   const { t } = useLocale();
-  const queue = useActionQueue();
+  const { api, queue } = useAccountScope();
   const callServer = useServerCall();
   const params = { id: request.id };
   const subject = { title: getRequestTitle(request, t), name: useProfile(request.memberId)?.name ?? '' };
@@ -32,31 +26,33 @@ export function useRequestDecision(request: ApprovalRequest, { savingsLocked, on
   const pinApproval = useMutation({
     mutationFn: (body: ApprovalOptions) => callServer(requestEndpoints.approve, { params, body }),
     onSuccess(approvedRequest) {
-      playApprovalHaptic();
-      onDecided?.(approvedRequest, null);
+      playSuccessHaptic();
+      onDecided(approvedRequest, null);
     },
   });
 
   function approveRequest(body: ApprovalOptions = {}): void {
     if (hasUnsyncedDecision(queue.store.getState().actions, request.id)) return;
-    if (request.refType === 'goal' && savingsLocked) return pinApproval.mutate(body);
+    // A goal redemption requires the PIN when any of its savers has locked savings.
+    if (request.refType === 'goal' && api.connectivity.getState().isReachable)
+      return pinApproval.mutate(body);
     const actionId = queue.enqueue(requestEndpoints.approve, { params, body }, { label: labels.approve });
     const { title = request.title, coins = request.coins } = body;
-    playApprovalHaptic();
-    onDecided?.({ ...request, status: 'approved', title, paidCoins: coins }, actionId);
+    playSuccessHaptic();
+    onDecided({ ...request, status: 'approved', title, paidCoins: coins }, actionId);
   }
 
   function rejectRequest(reason: string): void {
     if (hasUnsyncedDecision(queue.store.getState().actions, request.id)) return;
     const input = { params, body: { reason } };
     const actionId = queue.enqueue(requestEndpoints.reject, input, { label: labels.reject });
-    onDecided?.({ ...request, status: 'rejected' }, actionId);
+    onDecided({ ...request, status: 'rejected' }, actionId);
   }
 
   function undoApproval(): void {
     if (getUnsyncedStatus(queue.store.getState().actions, request.id) === 'pending') return;
     const actionId = queue.enqueue(requestEndpoints.undo, { params }, { label: labels.undo });
-    onDecided?.({ ...request, status: 'pending', paidCoins: null }, actionId);
+    onDecided({ ...request, status: 'pending', paidCoins: null }, actionId);
   }
 
   return { labels, pinApproval, approveRequest, rejectRequest, undoApproval };

@@ -1,3 +1,6 @@
 import type { ScreenMap } from '@/navigation/types';
 
-export const taskEditorScreens: ScreenMap = {};
+import { StarterTasksScreen } from './screens/StarterTasksScreen';
+import { TaskFormScreen } from './screens/TaskFormScreen';
+
+export const taskEditorScreens: ScreenMap = { TaskForm: TaskFormScreen, StarterTasks: StarterTasksScreen };

@@ -34,8 +34,7 @@ interface ApprovalFormProps {
 export function ApprovalForm({ request, member, onDecided, onReject }: ApprovalFormProps) {
   const { t, formatCoinValue } = useLocale();
   const family = useFamily();
-  const { savingsLocked } = member;
-  const { approveRequest, pinApproval } = useRequestDecision(request, { savingsLocked, onDecided });
+  const { approveRequest, pinApproval } = useRequestDecision(request, onDecided);
   const defaultValues = getDefaultValues(request);
   const { control, handleSubmit } = useSchemaForm(formSchema, defaultValues);
   const coins = rewardInputSchema.safeParse(useWatch({ control, name: 'coins' })).data ?? request.coins;

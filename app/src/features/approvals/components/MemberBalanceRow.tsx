@@ -15,7 +15,7 @@ export function MemberBalanceRow({ member }: { member: Member }) {
   const { spendable, savings, goalBalance, held } = member;
   const total = calculateTotalCoins(member);
   const lines = [
-    t('approvals.request.split', { spendable, savings }),
+    t('tasks.split.both', { spendable, savings }),
     goalBalance > 0 && t('approvals.balances.inGoals', { count: goalBalance }),
     held > 0 && t('approvals.balances.held', { count: held }),
   ].filter(Boolean);

@@ -21,7 +21,7 @@ interface RejectionFormProps {
 
 export function RejectionForm({ request, member, onDecided, onCancel }: RejectionFormProps) {
   const { t } = useLocale();
-  const { rejectRequest } = useRequestDecision(request, { onDecided });
+  const { rejectRequest } = useRequestDecision(request, onDecided);
   const { control, handleSubmit } = useSchemaForm(formSchema, { reason: '' });
   return (
     <>

@@ -17,11 +17,10 @@ import type { DecisionTarget } from './DecisionSheet';
 import { DecisionStatus } from './DecisionStatus';
 import { RequestSummary } from './RequestSummary';
 
-// The member's settings are separate props, so that a change of balance does not re-render every row.
 interface RequestRowProps {
   request: ApprovalRequest;
+  /** Passed instead of the member, so that a change of balance does not re-render every row. */
   savePercent: number;
-  savingsLocked: boolean;
   canDecide: boolean;
   onDecided: RetainRequest;
   onOpenSheet(target: DecisionTarget): void;
@@ -30,16 +29,12 @@ interface RequestRowProps {
 export const RequestRow = memo(function RequestRow({
   request,
   savePercent,
-  savingsLocked,
   canDecide,
   onDecided,
   onOpenSheet,
 }: RequestRowProps) {
   const { t } = useLocale();
-  const { labels, pinApproval, approveRequest, undoApproval } = useRequestDecision(request, {
-    savingsLocked,
-    onDecided,
-  });
+  const { labels, pinApproval, approveRequest, undoApproval } = useRequestDecision(request, onDecided);
   const unsyncedStatus = useUnsyncedStatus(request.id);
   const status = unsyncedStatus ?? request.status;
   const isDecidable = canDecide && status === 'pending';

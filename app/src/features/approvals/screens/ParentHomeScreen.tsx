@@ -3,8 +3,10 @@ import { useState } from 'react';
 
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ListFrame } from '@/components/layout/ListFrame';
+import { PauseNotices } from '@/features/memberOverview/components/PauseNotices';
+import { InboxButton } from '@/features/notifications/components/InboxButton';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useFamily } from '@/lib/session/useOverview';
+import { useOverview } from '@/lib/session/useOverview';
 
 import { ApproveAllSheet } from '../components/ApproveAllSheet';
 import { BatchRefusalSheet } from '../components/BatchRefusalSheet';
@@ -20,7 +22,7 @@ import { useBatchApproval } from '../useBatchApproval';
 
 export function ParentHomeScreen() {
   const { t } = useLocale();
-  const family = useFamily();
+  const { family, activePauses } = useOverview();
   const { items, decidableRequests, canDecideFor, retainRequest, clearRetainedRequests } = useApprovalQueue();
   const batchApproval = useBatchApproval();
   const [decisionTarget, setDecisionTarget] = useState<DecisionTarget | null>(null);
@@ -41,7 +43,6 @@ export function ParentHomeScreen() {
       <RequestRow
         request={item.request}
         savePercent={item.member.savePercent}
-        savingsLocked={item.member.savingsLocked}
         canDecide={canDecideFor(item.member.id)}
         onDecided={retainRequest}
         onOpenSheet={setDecisionTarget}
@@ -58,13 +59,16 @@ export function ParentHomeScreen() {
       <ListFrame
         title={family.name}
         subtitle={count > 0 ? t('approvals.queue.waiting', { count }) : t('approvals.queue.nothingWaiting')}
+        headerActions={<InboxButton />}
         items={items}
         getItemKey={(item) => item.key}
         renderItem={renderItem}
         emptyState={<EmptyQueueCard />}
         afterItems={<HomeSections />}
         footer={count > 1 && <ActionButtons primary={approveAllButton} error={batchApproval.error} />}
-      />
+      >
+        {activePauses.length > 0 && <PauseNotices />}
+      </ListFrame>
       {decisionTarget && (
         <DecisionSheet
           target={decisionTarget}

@@ -1,0 +1,58 @@
+import type { Member } from '@kaurimi/core/api/members';
+
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
+import { PulseOnChange } from '@/components/motion/PulseOnChange';
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { CoinAmount } from '@/components/ui/CoinAmount';
+import { StatTile } from '@/components/ui/StatTile';
+import { RankPill } from '@/features/achievements/components/RankPill';
+import { StreakPill } from '@/features/achievements/components/StreakPill';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { useFamily } from '@/lib/session/useOverview';
+
+export function MemberBalancesCard({ member }: { member: Member }) {
+  const { t, formatCoinValue } = useLocale();
+  const family = useFamily();
+  const balances = [
+    { bucket: 'spendable', tone: 'accent', coins: member.spendable },
+    { bucket: 'savings', tone: 'good', coins: member.savings },
+    { bucket: 'goal', tone: 'neutral', coins: member.goalBalance },
+  ] as const;
+  return (
+    <Card>
+      <Row>
+        <Avatar member={member} />
+        <Column grow>
+          <Row gap="xs" wrap>
+            <RankPill rank={member.rank} />
+            <StreakPill streakDays={member.streakDays} />
+          </Row>
+        </Column>
+      </Row>
+      <Row gap="sm" align="stretch" wrap>
+        {balances
+          .filter(({ bucket, coins }) => bucket !== 'goal' || coins > 0)
+          .map(({ bucket, tone, coins }) => (
+            <StatTile
+              key={bucket}
+              tone={tone}
+              label={t(`common.bucket.${bucket}`)}
+              note={formatCoinValue(coins, family)}
+            >
+              <PulseOnChange value={coins}>
+                <CoinAmount coins={coins} variant="display" />
+              </PulseOnChange>
+            </StatTile>
+          ))}
+      </Row>
+      {member.held > 0 && (
+        <AppText variant="caption" color="secondary">
+          {t('approvals.balances.held', { count: member.held })}
+        </AppText>
+      )}
+    </Card>
+  );
+}

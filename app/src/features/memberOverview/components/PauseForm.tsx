@@ -1,0 +1,53 @@
+import { taskEndpoints } from '@kaurimi/core/api/tasks';
+import type { TaskPause } from '@kaurimi/core/rules/pauses';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { DateTimeField } from '@/components/form/DateTimeField';
+import { ActionButtons } from '@/components/layout/ActionButtons';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useOverview } from '@/lib/session/useOverview';
+
+interface PauseFormProps {
+  memberId: string | null;
+  /** The running pause that this form replaces. */
+  pause: TaskPause | undefined;
+  onSaved(): void;
+}
+
+export function PauseForm({ memberId, pause, onSaved }: PauseFormProps) {
+  const { t } = useLocale();
+  const queue = useActionQueue();
+  const { today } = useOverview();
+  const [endDate, setEndDate] = useState(pause?.endDate ?? null);
+  const saving = useMutation({
+    mutationFn: () =>
+      queue.submit(
+        taskEndpoints.pause,
+        { body: { memberId, endDate } },
+        { label: t('approvals.pause.open') },
+      ),
+  });
+  return (
+    <>
+      <DateTimeField
+        mode="date"
+        label={t('approvals.pause.endDate')}
+        hint={t('approvals.pause.endDateHint')}
+        minimumDate={today}
+        value={endDate}
+        onChange={setEndDate}
+        isClearable
+      />
+      <ActionButtons
+        primary={{
+          label: t(pause ? 'common.save' : 'approvals.pause.submit'),
+          isLoading: saving.isPending,
+          onPress: () => saving.mutate(undefined, { onSuccess: onSaved }),
+        }}
+        error={saving.error}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { ActionButtons } from '@/components/layout/ActionButtons';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { Sheet } from '@/components/layout/Sheet';
+import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { useOverview } from '@/lib/session/useOverview';
+import type { ScreenProps } from '@/navigation/types';
+
+import { AdjustmentForm, type AdjustmentType } from '../components/AdjustmentForm';
+import { MemberBalancesCard } from '../components/MemberBalancesCard';
+import { MemberLinksCard } from '../components/MemberLinksCard';
+import { MemberTasksCard } from '../components/MemberTasksCard';
+import { PauseNotices } from '../components/PauseNotices';
+import { WeekGridCard } from '../components/WeekGridCard';
+
+export function MemberOverviewScreen({ route }: ScreenProps<'MemberOverview'>) {
+  const { t } = useLocale();
+  const { viewer, members } = useOverview();
+  const [adjustmentType, setAdjustmentType] = useState<AdjustmentType | null>(null);
+  const member = members.find(({ id }) => id === route.params?.memberId);
+  if (!member || !viewer.hasParentRights) return <UnavailableFrame title={t('approvals.balances.title')} />;
+
+  return (
+    <ScreenFrame
+      title={member.name}
+      subtitle={t(`common.role.${member.role}`)}
+      footer={
+        <ActionButtons
+          primary={{ label: t('approvals.adjustment.bonus.open'), onPress: () => setAdjustmentType('bonus') }}
+          secondary={{
+            label: t('approvals.adjustment.deduction.open'),
+            onPress: () => setAdjustmentType('deduction'),
+          }}
+        />
+      }
+    >
+      <PauseNotices memberId={member.id} />
+      <MemberBalancesCard member={member} />
+      <MemberTasksCard member={member} />
+      <WeekGridCard memberId={member.id} />
+      <MemberLinksCard memberId={member.id} />
+      {adjustmentType && (
+        <Sheet
+          title={t(`approvals.adjustment.${adjustmentType}.title`, { name: member.name })}
+          description={t('approvals.adjustment.description')}
+          onClose={() => setAdjustmentType(null)}
+        >
+          <AdjustmentForm member={member} type={adjustmentType} onSaved={() => setAdjustmentType(null)} />
+        </Sheet>
+      )}
+    </ScreenFrame>
+  );
+}

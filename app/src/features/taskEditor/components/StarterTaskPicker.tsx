@@ -1,0 +1,99 @@
+import type { MemberProfile } from '@kaurimi/core/api/members';
+import { AGE_GROUPS, calculateWeeklyCoins } from '@kaurimi/core/rules/starterTasks';
+import { StackActions } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { SegmentedControl } from '@/components/form/SegmentedControl';
+import { ActionButtons } from '@/components/layout/ActionButtons';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { PulseOnChange } from '@/components/motion/PulseOnChange';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { useFamily } from '@/lib/session/useOverview';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { useStarterTasks } from '../useStarterTasks';
+import { StarterTaskRow } from './StarterTaskRow';
+
+const REWARD_MULTIPLIERS = [1, 2, 5, 10];
+
+interface StarterTaskPickerProps {
+  member: MemberProfile;
+  onAdded(): void;
+}
+
+/** `children` are shown above the age groups. */
+export function StarterTaskPicker({ member, onAdded, children }: PropsWithChildren<StarterTaskPickerProps>) {
+  const { t, formatCoinValue } = useLocale();
+  const family = useFamily();
+  const navigation = useAppNavigation();
+  const starterTasks = useStarterTasks(member);
+  const { selectedOptions, creation } = starterTasks;
+  const weeklyCoins = calculateWeeklyCoins(selectedOptions);
+
+  const footer = (
+    <>
+      <PulseOnChange value={weeklyCoins}>
+        <AppText variant="bodyStrong" align="center" aria-live="polite">
+          {t('taskEditor.starter.weeklyCost', {
+            count: weeklyCoins,
+            money: formatCoinValue(weeklyCoins, family),
+          })}
+        </AppText>
+      </PulseOnChange>
+      <ActionButtons
+        primary={{
+          label: t('taskEditor.starter.submit', { count: selectedOptions.length }),
+          isLoading: creation.isPending,
+          isDisabled: selectedOptions.length === 0,
+          onPress: () => creation.mutate(selectedOptions, { onSuccess: onAdded }),
+        }}
+        secondary={{
+          label: t('taskEditor.starter.writeOwn'),
+          onPress: () => navigation.dispatch(StackActions.replace('TaskForm')),
+        }}
+        error={creation.error}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame
+      title={t('taskEditor.starter.title')}
+      subtitle={t('taskEditor.starter.subtitle', { name: member.name })}
+      footer={footer}
+    >
+      {children}
+      <FieldFrame label={t('taskEditor.starter.age')}>
+        <SegmentedControl
+          label={t('taskEditor.starter.age')}
+          choices={AGE_GROUPS.map((value) => ({ value, label: t(`taskEditor.starter.ageGroups.${value}`) }))}
+          value={starterTasks.ageGroup}
+          onChange={starterTasks.changeAgeGroup}
+        />
+      </FieldFrame>
+      <Card>
+        {starterTasks.options.map((option) => (
+          <StarterTaskRow
+            key={option.key}
+            option={option}
+            onPress={() => starterTasks.toggleOption(option.key)}
+          />
+        ))}
+      </Card>
+      <FieldFrame label={t('taskEditor.starter.rewardSize')} hint={t('taskEditor.starter.rewardSizeHint')}>
+        <SegmentedControl
+          label={t('taskEditor.starter.rewardSize')}
+          choices={REWARD_MULTIPLIERS.map((value) => ({
+            value,
+            label: t('taskEditor.starter.multiplier', { value }),
+          }))}
+          value={starterTasks.rewardMultiplier}
+          onChange={starterTasks.setRewardMultiplier}
+        />
+      </FieldFrame>
+    </ScreenFrame>
+  );
+}
