@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Sheet } from '@/components/layout/Sheet';
+import { HomeGoalsCard } from '@/features/goals/components/HomeGoalsCard';
 import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
@@ -40,6 +41,7 @@ export function MemberOverviewScreen({ route }: ScreenProps<'MemberOverview'>) {
       <MemberBalancesCard member={member} />
       <MemberTasksCard member={member} />
       <WeekGridCard memberId={member.id} />
+      <HomeGoalsCard memberId={member.id} />
       <MemberLinksCard memberId={member.id} />
       {adjustmentType && (
         <Sheet
