@@ -37,6 +37,17 @@ export function calculateStreak(dates: CalendarDate[], isPaused: PausedDatePredi
   return [...dates].sort().reduce((streak, date) => extendStreak(streak, date, isPaused), EMPTY_STREAK);
 }
 
+/** Returns the length of the longest run in `dates`, which need not be the latest run. */
+export function calculateLongestStreakDays(dates: CalendarDate[], isPaused: PausedDatePredicate): number {
+  let streak = EMPTY_STREAK;
+  let longestStreakDays = 0;
+  for (const date of [...dates].sort()) {
+    streak = extendStreak(streak, date, isPaused);
+    longestStreakDays = Math.max(longestStreakDays, streak.streakDays);
+  }
+  return longestStreakDays;
+}
+
 /** Returns 0 for a run that ended before yesterday. */
 export function getCurrentStreakDays(
   streak: Streak,

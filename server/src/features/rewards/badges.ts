@@ -7,35 +7,33 @@ import { defineStatement } from '../../db/connection';
 import type { MemberRow } from '../../db/tables';
 import { notifyMembers } from '../notifications/notifyMembers';
 
-const insertBadge = defineStatement(
+const insertBadge = defineStatement<{ id: string }>(
   'insert_badge',
-  'insert into badges (id, member_id, code, earned_at) values ($1, $2, $3, $4) on conflict do nothing',
+  `insert into badges (id, member_id, code, earned_at) values ($1, $2, $3, $4)
+   on conflict do nothing returning id`,
 );
 
-function awardBadge(
-  context: FamilyWriteContext,
-  member: MemberRow,
-  type: 'streak' | 'rank',
-  level: number,
-): void {
-  const code = `${type}_${level}`;
-  context.pipelineStatement(insertBadge, [createId(), member.id, code, context.nowIso]);
+function notifyOfBadge(context: FamilyWriteContext, member: MemberRow, type: 'streak' | 'rank', level: number): void {
   notifyMembers(context, [member], {
     topic: 'achievements',
     messageKey: `events.badge.${type}`,
     messageParams: { level },
-    deduplicationKey: `badge:${code}`,
+    deduplicationKey: `badge:${type}_${level}`,
   });
 }
 
-export function awardStreakBadges(
+/** Awards the milestones above `previousStreakDays`, up to `streakDays`. */
+export async function awardStreakBadges(
   context: FamilyWriteContext,
   member: MemberRow,
   previousStreakDays: number,
-): void {
-  for (const milestone of STREAK_MILESTONES) {
-    if (previousStreakDays < milestone && milestone <= member.streakDays)
-      awardBadge(context, member, 'streak', milestone);
+  streakDays: number,
+): Promise<void> {
+  for (const milestone of STREAK_MILESTONES.filter((days) => previousStreakDays < days && days <= streakDays)) {
+    const values = [createId(), member.id, `streak_${milestone}`, context.nowIso];
+    // A later run can reach the milestone again after its notification, and so its deduplication key, is pruned.
+    const insertedRows = await context.runStatement(insertBadge, values);
+    if (insertedRows.length > 0) notifyOfBadge(context, member, 'streak', milestone);
   }
 }
 
@@ -46,6 +44,7 @@ export function awardRankBadges(
 ): void {
   const currentRank = calculateRank(member.lifetimeEarned);
   for (let rank = calculateRank(previousLifetimeEarned) + 1; rank <= currentRank; rank += 1) {
-    awardBadge(context, member, 'rank', rank);
+    context.pipelineStatement(insertBadge, [createId(), member.id, `rank_${rank}`, context.nowIso]);
+    notifyOfBadge(context, member, 'rank', rank);
   }
 }

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@kaurimi/core/rules/calendar';
 import { isPausedOn } from '@kaurimi/core/rules/pauses';
 import {
+  calculateLongestStreakDays,
   calculateStreak,
   extendStreak,
   type PausedDatePredicate,
@@ -24,12 +25,10 @@ function createPausePredicate(context: FamilyContext, member: MemberRow): Paused
 }
 
 function saveStreak(context: FamilyWriteContext, member: MemberRow, streak: Streak): void {
-  const previousStreakDays = member.streakDays;
-  if (streak.streakDays === previousStreakDays && streak.lastCompletionDate === member.lastCompletionDate)
+  if (streak.streakDays === member.streakDays && streak.lastCompletionDate === member.lastCompletionDate)
     return;
   Object.assign(member, streak);
   context.pipelineStatement(updateStreak, [member.id, streak.streakDays, streak.lastCompletionDate]);
-  awardStreakBadges(context, member, previousStreakDays);
 }
 
 async function listLatestStreakDates(
@@ -56,10 +55,14 @@ export async function recalculateStreak(
   member: MemberRow,
   unsavedDates: CalendarDate[] = [],
 ): Promise<void> {
+  const isPaused = createPausePredicate(context, member);
   for (let limit = INITIAL_DATE_LIMIT; ; limit *= 4) {
-    const dates = await listLatestStreakDates(context, member, limit);
-    const streak = calculateStreak([...dates, ...unsavedDates], createPausePredicate(context, member));
-    if (streak.streakDays < limit) return saveStreak(context, member, streak);
+    const dates = [...(await listLatestStreakDates(context, member, limit)), ...unsavedDates];
+    const streak = calculateStreak(dates, isPaused);
+    if (streak.streakDays >= limit) continue;
+    saveStreak(context, member, streak);
+    // A late approval can complete a run that has since ended.
+    return awardStreakBadges(context, member, 0, calculateLongestStreakDays(dates, isPaused));
   }
 }
 
@@ -74,5 +77,7 @@ export async function recordStreakDate(
   if (member.lastCompletionDate !== null && date < member.lastCompletionDate) {
     return recalculateStreak(context, member, [date]);
   }
+  const previousStreakDays = member.streakDays;
   saveStreak(context, member, extendStreak(member, date, createPausePredicate(context, member)));
+  await awardStreakBadges(context, member, previousStreakDays, member.streakDays);
 }
