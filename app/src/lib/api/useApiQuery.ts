@@ -8,6 +8,8 @@ interface ApiQueryOptions {
   enabled?: boolean;
   /** Keeps showing the previous input's data while the new input loads. */
   keepsPreviousData?: boolean;
+  /** For data that changes without a live update. */
+  refetchIntervalMs?: number;
 }
 
 type PageItem<E extends Endpoint> = EndpointResponse<E> extends Page<infer Item> ? Item : never;
@@ -23,6 +25,7 @@ export function useApiQuery<E extends Endpoint>(
     queryKey: [endpoint.path, input],
     queryFn: () => api.call(endpoint, input),
     enabled: options.enabled,
+    refetchInterval: options.refetchIntervalMs,
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
   });
 }
