@@ -20,8 +20,11 @@ async function recordPinFailure(context: MemberWriteContext, failureCount: numbe
   throw new FailedAttemptError(refusals.pinLocked, { count: LOCKOUT_MINUTES });
 }
 
-/** Returns the instant until which the session is unlocked. The family lock serializes parallel guesses. */
-export async function unlockWithPin(context: MemberWriteContext, pin: string): Promise<string> {
+/**
+ * Refuses unless `pin` is correct and not locked out. The family lock serializes parallel guesses. Call it
+ * before any other write: a failure commits.
+ */
+export async function verifyPin(context: MemberWriteContext, pin: string): Promise<void> {
   const { pinHash, pinFailureCount, pinLockedUntil } = await context.db
     .selectFrom('families')
     .select(['pinHash', 'pinFailureCount', 'pinLockedUntil'])
@@ -31,8 +34,12 @@ export async function unlockWithPin(context: MemberWriteContext, pin: string): P
     throw new RefusalError(refusals.pinLocked, { count: countMinutesUntil(pinLockedUntil, context.now) });
   }
   if (!(await verifySecret(pin, pinHash))) await recordPinFailure(context, pinFailureCount + 1);
-
   await updateFamily(context, { pinFailureCount: 0, pinLockedUntil: null });
+}
+
+/** Returns the instant until which the session is unlocked. */
+export async function unlockWithPin(context: MemberWriteContext, pin: string): Promise<string> {
+  await verifyPin(context, pin);
   const pinUnlockedUntil = addMilliseconds(context.now, UNLOCK_DURATION_MS).toISOString();
   await context.db
     .updateTable('sessions')

@@ -9,6 +9,7 @@ import { insertMember } from './insertMember';
 import { listMemberSessions, revokeMemberSession } from './memberSessions';
 import { setParentRights } from './parentRights';
 import { assertBirthdayNotInFuture, replaceAvatar } from './profile';
+import { removeMember } from './removeMember';
 import { serializeMember, serializeProfile } from './serializeMember';
 import { updateMemberSettings } from './updateMemberSettings';
 
@@ -63,5 +64,9 @@ export const membersFeature: Feature = {
       if (member.hasParentRights) assertPinUnlocked(context);
       await revokeMemberSession(context, member, params.sessionId);
     }),
+
+    defineRoute(memberEndpoints.remove, (context, { params }) =>
+      removeMember(context, getMember(context, params.id)),
+    ),
   ],
 };

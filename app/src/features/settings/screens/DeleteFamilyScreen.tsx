@@ -1,0 +1,48 @@
+import { DELETION_DEADLINE_DAYS, deletionEndpoints } from '@kaurimi/core/api/deletion';
+import { isFamilyOwner } from '@kaurimi/core/rules/members';
+
+import { Button } from '@/components/ui/Button';
+import { IconTextRow } from '@/features/members/components/IconTextRow';
+import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { useOverview } from '@/lib/session/useOverview';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { DeletionFrame } from '../components/DeletionFrame';
+
+export function DeleteFamilyScreen() {
+  const { t } = useLocale();
+  const { family, viewer, members } = useOverview();
+  const navigation = useAppNavigation();
+  if (!viewer.hasParentRights) return <UnavailableFrame title={t('settings.deleteFamily.title')} />;
+
+  const owner = members.find((member) => isFamilyOwner(family, member)) ?? viewer;
+  const ownerText =
+    owner.id === viewer.id
+      ? t('settings.deleteFamily.ownAccount')
+      : t('settings.deleteFamily.ownerAccount', { name: owner.name });
+  return (
+    <DeletionFrame
+      title={t('settings.deleteFamily.title')}
+      subtitle={family.name}
+      endpoint={deletionEndpoints.deleteFamily}
+    >
+      <IconTextRow icon="log-out" tone="danger" text={t('settings.deleteFamily.access')} />
+      <IconTextRow
+        icon="trash"
+        tone="danger"
+        text={t('settings.deleteFamily.records', { days: DELETION_DEADLINE_DAYS })}
+      />
+      <IconTextRow icon="person-remove" tone="danger" text={ownerText} />
+      {family.plan === 'premium' && (
+        <IconTextRow icon="star" tone="warning" text={t('settings.deleteFamily.subscription')} />
+      )}
+      <Button
+        variant="outline"
+        icon="download-outline"
+        label={t('settings.deleteFamily.export')}
+        onPress={() => navigation.navigate('History')}
+      />
+    </DeletionFrame>
+  );
+}

@@ -1,0 +1,36 @@
+import { ActionButtons } from '@/components/layout/ActionButtons';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { useViewer } from '@/lib/session/useOverview';
+
+import { ResetPinForm } from '../components/ResetPinForm';
+import { useSendResetCode } from '../usePinForms';
+
+export function ResetPinScreen() {
+  const { t } = useLocale();
+  const { hasParentRights } = useViewer();
+  const sendCode = useSendResetCode();
+  if (!hasParentRights) return <UnavailableFrame title={t('settings.resetPin.title')} />;
+  if (sendCode.data) return <ResetPinForm email={sendCode.data.email} />;
+
+  const footer = (
+    <ActionButtons
+      primary={{ label: t('auth.email.submit'), onPress: sendCode.mutate, isLoading: sendCode.isPending }}
+      error={sendCode.error}
+    />
+  );
+  return (
+    <ScreenFrame title={t('settings.resetPin.title')} footer={footer}>
+      <Card>
+        <EmptyState
+          icon="mail"
+          title={t('settings.resetPin.heading')}
+          message={t('settings.resetPin.explanation')}
+        />
+      </Card>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,55 @@
+import { deletionRefusals } from '@kaurimi/core/api/deletion';
+import { RefusalError } from '@kaurimi/core/api/refusals';
+import { getTranslator } from '@kaurimi/core/i18n/translator';
+
+import { lockFamilyState } from '../../context/familyState';
+import { assertPinUnlocked } from '../../context/guards';
+import type { SessionWriteContext, TransactionContext } from '../../context/types';
+import { removeMember } from '../members/removeMember';
+import { replaceAlias } from './replaceAlias';
+
+/** Lists the user's aliases and locks their families, in id order so that two deletions cannot deadlock. */
+function lockAliases({ db }: TransactionContext, userId: string) {
+  return db
+    .selectFrom('userAliases')
+    .innerJoin('families', 'families.id', 'userAliases.familyId')
+    .selectAll('userAliases')
+    .select('families.language')
+    .where('userAliases.userId', '=', userId)
+    .where('families.deletedAt', 'is', null)
+    .orderBy('families.id')
+    .forNoKeyUpdate('families')
+    .execute();
+}
+
+/** The user must no longer be a member. Their sessions, family links and aliases go by cascade. */
+export async function deleteUser(context: TransactionContext, userId: string): Promise<void> {
+  for (const alias of await lockAliases(context, userId)) {
+    await replaceAlias(context, alias, getTranslator(alias.language)('settings.deletedAccountName'));
+    context.changedFamilyIds.add(alias.familyId);
+  }
+  const user = await context.db
+    .deleteFrom('users')
+    .where('id', '=', userId)
+    .returning('email')
+    .executeTakeFirst();
+  if (user) await context.db.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+}
+
+async function leaveFamily(context: SessionWriteContext, familyId: string): Promise<void> {
+  const familyState = await lockFamilyState(context, familyId);
+  const viewer = familyState.members.find(({ id }) => id === context.session.memberId);
+  // A parent may have removed the member while this request waited for the lock.
+  if (!viewer) return;
+  if (viewer.hasParentRights) assertPinUnlocked(context);
+  await removeMember({ ...context, ...familyState, viewer }, viewer);
+}
+
+export async function deleteOwnAccount(context: SessionWriteContext): Promise<void> {
+  const { userId, familyId } = context.session;
+  if (userId === null) throw new RefusalError(deletionRefusals.emailSignInRequired);
+  // Takes every family lock in order, before leaveFamily would take one of them out of order.
+  await lockAliases(context, userId);
+  if (familyId !== null) await leaveFamily(context, familyId);
+  await deleteUser(context, userId);
+}
