@@ -1,0 +1,42 @@
+import sharp from 'sharp';
+
+import { addMember, confirmEmail, unlockPin } from './families';
+import { createHttpClient } from './httpClient';
+
+/** Adds an adult who joined by code and confirmed `email`. */
+export async function addConfirmedAdult(server, parent, fields = {}) {
+  const adult = await addMember(server, parent, { name: 'Benedict', role: 'adult', ...fields });
+  return { ...adult, email: await confirmEmail(server, adult) };
+}
+
+export async function setParentRights(parent, member, hasParentRights) {
+  await unlockPin(parent);
+  return parent.put(`/members/${member.id}/parent-rights`, { hasParentRights });
+}
+
+export async function removeMember(parent, member) {
+  await unlockPin(parent);
+  return parent.delete(`/members/${member.id}`);
+}
+
+export async function deleteFamily(parent) {
+  await unlockPin(parent);
+  return parent.delete('/family');
+}
+
+export async function joinWithCode(server, inviteCode, platform = undefined) {
+  const { token } = await createHttpClient(server.url).post('/auth/join', { inviteCode, platform });
+  return createHttpClient(server.url, token);
+}
+
+export function createAvatarImage() {
+  return sharp({ create: { width: 64, height: 64, channels: 3, background: 'orange' } })
+    .png()
+    .toBuffer();
+}
+
+export async function uploadAvatar(client) {
+  const formData = new FormData();
+  formData.append('photo', new Blob([await createAvatarImage()]), 'avatar.png');
+  return client.post('/photos', formData);
+}
