@@ -9,6 +9,7 @@ import { createProductionServices } from '@kaurimi/server/services/productionSer
 import { parseSettings } from '@kaurimi/server/settings';
 import { runEntryPoint } from '@kaurimi/server/startup';
 
+import { BillingStandIn, registerBillingStandIn } from './billingStandIn';
 import { startExpo } from './expoProcess';
 import { ensureDatabase } from './localDatabase';
 import { DEMO_PIN, seedDemoFamilies } from './seed/seedDemoFamilies';
@@ -43,10 +44,12 @@ await runEntryPoint(async () => {
   await migrateDatabase(settings.DATABASE_URL);
   await seedDemoFamilies(settings);
 
+  const billing = new BillingStandIn();
   const runtime = createRuntime(settings, {
     ...createProductionServices(settings),
     mail: printingMailService,
     push: printingPushSender,
+    billing,
   });
   const server = await createServer(runtime);
   await server.register(cors, {
@@ -55,6 +58,7 @@ await runEntryPoint(async () => {
     exposedHeaders: ['date'],
   });
   registerTestLogins(server, runtime);
+  registerBillingStandIn(server, runtime, billing);
 
   const expo = startExpo({
     appPort: APP_PORT,

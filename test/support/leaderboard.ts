@@ -1,0 +1,25 @@
+import { setPlanCommand } from '@kaurimi/server/features/plan/setPlanCommand';
+
+import { createFamily, earnCoins } from './families';
+
+export async function createPremiumFamily(server, fields = {}) {
+  const household = await createFamily(server, { plan: 'premium', childNames: ['Mia', 'Leo'], ...fields });
+  return { ...household, mia: household.children[0], leo: household.children[1] };
+}
+
+export function setPlan(server, family, plan) {
+  return setPlanCommand.run(server.runtime, [family.id, plan]);
+}
+
+/** Sets the clock to 10:00 UTC on `date`. */
+export function setDate(server, date) {
+  server.clock.setTime(`${date}T10:00:00Z`);
+}
+
+/** Pays each `[date, earner, coins]` in order, and leaves the clock on the last date. */
+export async function earnOnDates(server, parent, earnings) {
+  for (const [date, earner, coins] of earnings) {
+    setDate(server, date);
+    await earnCoins(parent, earner, coins);
+  }
+}
