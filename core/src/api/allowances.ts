@@ -21,6 +21,14 @@ export const allowanceSchema = z.object({
 });
 export type Allowance = z.infer<typeof allowanceSchema>;
 
+const allowanceTermsSchema = z.object({
+  amount: coinsSchema,
+  period: allowancePeriodSchema,
+  startDate: dateSchema,
+  paused: z.boolean().default(false),
+});
+export type AllowanceTerms = z.output<typeof allowanceTermsSchema>;
+
 export const allowanceEndpoints = {
   list: defineEndpoint({
     method: 'GET',
@@ -35,12 +43,7 @@ export const allowanceEndpoints = {
     summary: "Create or replace a member's allowance",
     access: 'parentWithPin',
     params: idParamsSchema,
-    body: z.object({
-      amount: coinsSchema,
-      period: allowancePeriodSchema,
-      startDate: dateSchema,
-      paused: z.boolean().default(false),
-    }),
+    body: allowanceTermsSchema,
     response: allowanceSchema,
   }),
 };

@@ -7,8 +7,6 @@ import { interestPeriodSchema, memberSchema } from './members';
 const interestSummarySchema = z.object({
   /** null while the rate is 0. */
   nextPayment: z.object({ date: z.string(), coins: z.number() }).nullable(),
-  /** The coins in goals that earn interest when `interestOnGoals` is set. Excludes parents' chip-ins. */
-  ownGoalCoins: z.number(),
   /** All interest ever paid to the member. */
   totalInterest: z.number(),
 });

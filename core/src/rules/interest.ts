@@ -3,6 +3,13 @@ import { MAX_BALANCE } from './limits';
 
 type InterestPeriod = 'weekly' | 'monthly';
 
+interface InterestAccount {
+  savings: number;
+  goalBalance: number;
+  interestBasisPoints: number;
+  interestOnGoals: boolean;
+}
+
 const BASIS_POINTS_PER_UNIT = 10_000;
 const PERIODS_PER_YEAR: Record<InterestPeriod, number> = { weekly: 52, monthly: 12 };
 
@@ -11,9 +18,31 @@ export function calculateInterest(balance: number, basisPoints: number): number 
   return Number((BigInt(balance) * BigInt(basisPoints)) / BigInt(BASIS_POINTS_PER_UNIT));
 }
 
+/** Returns the coins that earn interest. */
+export function getInterestBalance({ savings, goalBalance, interestOnGoals }: InterestAccount): number {
+  return savings + (interestOnGoals ? goalBalance : 0);
+}
+
+/** Returns one period's interest for a member, limited so that savings do not exceed MAX_BALANCE. */
+export function calculateMemberInterest(account: InterestAccount): number {
+  const interest = calculateInterest(getInterestBalance(account), account.interestBasisPoints);
+  return Math.min(interest, MAX_BALANCE - account.savings);
+}
+
 /** Returns the first Monday, or the first 1st of a month, that is strictly after `afterDate`. */
 export function getNextInterestDate(period: InterestPeriod, afterDate: CalendarDate): CalendarDate {
   return period === 'weekly' ? addDays(getWeekStart(afterDate), 7) : addMonths(getMonthStart(afterDate), 1);
+}
+
+/** Lists the payment dates from `firstDate`, which must be a payment date, to `lastDate` inclusive. */
+export function listInterestDates(
+  period: InterestPeriod,
+  firstDate: CalendarDate,
+  lastDate: CalendarDate,
+): CalendarDate[] {
+  const dates: CalendarDate[] = [];
+  for (let date = firstDate; date <= lastDate; date = getNextInterestDate(period, date)) dates.push(date);
+  return dates;
 }
 
 /** Returns the smallest balance whose interest is 1 coin. `basisPoints` must be positive. */

@@ -1,3 +1,15 @@
 import type { ScreenMap } from '@/navigation/types';
 
-export const allowancesScreens: ScreenMap = {};
+import { AllowanceFormScreen } from './screens/AllowanceFormScreen';
+import { AllowancesScreen } from './screens/AllowancesScreen';
+
+declare module '@/navigation/types' {
+  interface StackParams {
+    AllowanceForm: { memberId: string };
+  }
+}
+
+export const allowancesScreens: ScreenMap = {
+  Allowances: AllowancesScreen,
+  AllowanceForm: AllowanceFormScreen,
+};

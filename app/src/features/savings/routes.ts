@@ -1,3 +1,6 @@
 import type { ScreenMap } from '@/navigation/types';
 
-export const savingsScreens: ScreenMap = {};
+import { SavingsScreen } from './screens/SavingsScreen';
+import { SavingsSettingsScreen } from './screens/SavingsSettingsScreen';
+
+export const savingsScreens: ScreenMap = { Savings: SavingsScreen, SavingsSettings: SavingsSettingsScreen };

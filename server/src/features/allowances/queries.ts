@@ -3,7 +3,7 @@ import { getFirstAllowanceDate } from '@kaurimi/core/rules/allowance';
 import { getDayStartInstant } from '@kaurimi/core/rules/timeZone';
 
 import type { FamilyContext, FamilyState } from '../../context/types';
-import { buildSelectList, defineStatement } from '../../db/connection';
+import { buildSelectList, defineWideSelect } from '../../db/connection';
 import type { AllowanceRow } from './tables';
 
 const ALLOWANCE_COLUMNS = buildSelectList<AllowanceRow>('allowances', [
@@ -18,7 +18,7 @@ const ALLOWANCE_COLUMNS = buildSelectList<AllowanceRow>('allowances', [
   'paidThroughDate',
   'checkAt',
 ]);
-const selectAllowances = defineStatement<AllowanceRow>(
+const selectAllowances = defineWideSelect<AllowanceRow>(
   'select_allowances',
   `select ${ALLOWANCE_COLUMNS} from allowances where family_id = $1`,
 );

@@ -1,0 +1,37 @@
+import { type Allowance, allowanceEndpoints, type AllowanceTerms } from '@kaurimi/core/api/allowances';
+import { coinsSchema } from '@kaurimi/core/api/fields';
+import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
+import { useMutation } from '@tanstack/react-query';
+import { useWatch } from 'react-hook-form';
+
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { useServerCall } from '@/features/auth/useServerCall';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { useOverview } from '@/lib/session/useOverview';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+const formSchema = allowanceEndpoints.save.body.extend({ amount: createIntegerInputSchema(coinsSchema) });
+
+export function useAllowanceForm(memberId: string, allowance: Allowance | undefined) {
+  const { formatNumber } = useLocale();
+  const { today } = useOverview();
+  const navigation = useAppNavigation();
+  const callServer = useServerCall();
+  const form = useSchemaForm(formSchema, {
+    amount: allowance ? formatNumber(allowance.amount) : '',
+    period: allowance?.period ?? 'weekly',
+    startDate: allowance?.startDate ?? today,
+    paused: allowance?.paused ?? false,
+  });
+  const update = useMutation({
+    mutationFn: (body: AllowanceTerms) =>
+      callServer(allowanceEndpoints.save, { params: { id: memberId }, body }),
+  });
+  return {
+    form,
+    update,
+    submitForm: form.handleSubmit((terms) => update.mutate(terms, { onSuccess: () => navigation.goBack() })),
+    /** undefined while a field is invalid. */
+    terms: formSchema.safeParse(useWatch({ control: form.control })).data,
+  };
+}
