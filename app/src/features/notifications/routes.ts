@@ -1,3 +1,5 @@
 import type { ScreenMap } from '@/navigation/types';
 
-export const notificationsScreens: ScreenMap = {};
+import { InboxScreen } from './screens/InboxScreen';
+
+export const notificationsScreens: ScreenMap = { Inbox: InboxScreen };

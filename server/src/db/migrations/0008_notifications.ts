@@ -24,7 +24,7 @@ export const notificationsSchema = sql`
     foreign key (member_id, notification_id) references notifications on delete cascade,
     check ((channel = 'push') = (device_id is not null))
   );
-  create index deliveries_due on deliveries (channel, next_attempt_at, id);
+  create index deliveries_due on deliveries (channel, attempt_count, id, next_attempt_at);
   create index deliveries_notification on deliveries (member_id, notification_id);
   create index deliveries_device on deliveries (device_id);
 

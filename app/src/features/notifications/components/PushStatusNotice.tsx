@@ -1,4 +1,5 @@
-import { Linking, Platform } from 'react-native';
+import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -12,7 +13,7 @@ import { registerDevice, usePushStatus } from '../pushRegistration';
 const HAS_SYSTEM_SETTINGS = Platform.OS !== 'web';
 
 function openSystemSettings(): void {
-  Linking.openSettings().catch((error) => logError('Opening the system settings', error));
+  openSettings().catch((error) => logError('Opening the system settings', error));
 }
 
 export function PushStatusNotice({ push }: { push: PushService }) {
