@@ -1,3 +1,12 @@
 import type { ScreenMap } from '@/navigation/types';
 
-export const billsScreens: ScreenMap = {};
+import { BillFormScreen } from './screens/BillFormScreen';
+import { BillsScreen } from './screens/BillsScreen';
+
+declare module '@/navigation/types' {
+  interface StackParams {
+    BillForm: { billId?: string } | undefined;
+  }
+}
+
+export const billsScreens: ScreenMap = { Bills: BillsScreen, BillForm: BillFormScreen };

@@ -1,3 +1,5 @@
 import type { ScreenMap } from '@/navigation/types';
 
-export const cashoutsScreens: ScreenMap = {};
+import { CashoutScreen } from './screens/CashoutScreen';
+
+export const cashoutsScreens: ScreenMap = { Cashout: CashoutScreen };

@@ -1,3 +1,12 @@
 import type { ScreenMap } from '@/navigation/types';
 
-export const marketScreens: ScreenMap = {};
+import { MarketItemFormScreen } from './screens/MarketItemFormScreen';
+import { MarketScreen } from './screens/MarketScreen';
+
+declare module '@/navigation/types' {
+  interface StackParams {
+    MarketItemForm: { itemId?: string } | undefined;
+  }
+}
+
+export const marketScreens: ScreenMap = { Market: MarketScreen, MarketItemForm: MarketItemFormScreen };

@@ -1,3 +1,9 @@
 import type { ScreenMap } from '@/navigation/types';
 
-export const transfersScreens: ScreenMap = {};
+import { SendCoinsScreen } from './screens/SendCoinsScreen';
+import { SpendingLimitsScreen } from './screens/SpendingLimitsScreen';
+
+export const transfersScreens: ScreenMap = {
+  SendCoins: SendCoinsScreen,
+  SpendingLimits: SpendingLimitsScreen,
+};

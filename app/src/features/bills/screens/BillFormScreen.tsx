@@ -1,0 +1,31 @@
+import { billEndpoints } from '@kaurimi/core/api/bills';
+
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { QueryFallback } from '@/components/ui/QueryBoundary';
+import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
+import { useApiQuery } from '@/lib/api/useApiQuery';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { useViewer } from '@/lib/session/useOverview';
+import type { ScreenProps } from '@/navigation/types';
+
+import { BillForm } from '../components/BillForm';
+
+export function BillFormScreen({ route }: ScreenProps<'BillForm'>) {
+  const { t } = useLocale();
+  const { hasParentRights } = useViewer();
+  const billId = route.params?.billId;
+  const billsQuery = useApiQuery(billEndpoints.list, {}, { enabled: billId !== undefined });
+  const title = t('navigation.links.Bills');
+
+  if (!hasParentRights) return <UnavailableFrame title={title} />;
+  if (billId === undefined) return <BillForm />;
+  if (!billsQuery.data) {
+    return (
+      <ScreenFrame title={title}>
+        <QueryFallback query={billsQuery} />
+      </ScreenFrame>
+    );
+  }
+  const bill = billsQuery.data.items.find(({ id }) => id === billId);
+  return bill ? <BillForm key={bill.id} bill={bill} /> : <UnavailableFrame title={title} />;
+}

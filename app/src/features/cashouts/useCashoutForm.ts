@@ -1,0 +1,41 @@
+import { cashoutEndpoints } from '@kaurimi/core/api/cashouts';
+import { coinsSchema } from '@kaurimi/core/api/fields';
+import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
+import { randomUUID } from 'expo-crypto';
+import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { useGuardedMutation } from '@/features/spending/useGuardedMutation';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { useActionQueue } from '@/lib/queue/useActionQueue';
+
+const formSchema = z.object({ coins: createIntegerInputSchema(coinsSchema) });
+
+export function useCashoutForm(memberId: string) {
+  const { t } = useLocale();
+  const queue = useActionQueue();
+  const form = useSchemaForm(formSchema, { coins: '' });
+  const coinsText = useWatch({ control: form.control, name: 'coins' });
+  const submission = useGuardedMutation({
+    isRepeatable: true,
+    mutationFn: (coins: number) =>
+      queue.submit(
+        cashoutEndpoints.create,
+        { body: { coins, memberId, requestId: randomUUID() } },
+        { label: t('cashouts.form.action', { count: coins }) },
+      ),
+    onSuccess() {
+      form.reset();
+      Keyboard.dismiss();
+    },
+  });
+  return {
+    form,
+    submission,
+    /** 0 until the typed text is a valid amount. */
+    typedCoins: formSchema.shape.coins.safeParse(coinsText).data ?? 0,
+    submitForm: form.handleSubmit(({ coins }) => submission.mutate(coins)),
+  };
+}
