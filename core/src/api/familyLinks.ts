@@ -34,6 +34,9 @@ export const familyLinkSchema = z.object({
 });
 export type FamilyLink = z.infer<typeof familyLinkSchema>;
 
+const issuedFamilyLinkSchema = familyLinkSchema.extend({ code: z.string() });
+export type IssuedFamilyLink = z.infer<typeof issuedFamilyLinkSchema>;
+
 const newFamilyLinkSchema = z.object({
   relativeName: nameSchema,
   memberIds: z.array(idSchema).min(1).max(MAX_MEMBERS_PER_LINK),
@@ -112,7 +115,7 @@ export const familyLinkEndpoints = {
     access: 'parent',
     isSensitive: true,
     body: newFamilyLinkSchema,
-    response: familyLinkSchema.extend({ code: z.string() }),
+    response: issuedFamilyLinkSchema,
   }),
   end: defineEndpoint({
     method: 'DELETE',

@@ -1,3 +1,12 @@
 import type { ScreenMap } from '@/navigation/types';
 
-export const challengesScreens: ScreenMap = {};
+import { ChallengesScreen } from './screens/ChallengesScreen';
+import { NewChallengeScreen } from './screens/NewChallengeScreen';
+
+declare module '@/navigation/types' {
+  interface StackParams {
+    NewChallenge: undefined;
+  }
+}
+
+export const challengesScreens: ScreenMap = { Challenges: ChallengesScreen, NewChallenge: NewChallengeScreen };

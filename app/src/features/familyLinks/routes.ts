@@ -1,6 +1,16 @@
 import type { ScreenMap } from '@/navigation/types';
 
-export const familyLinksScreens: ScreenMap = {};
+import { FamilyLinksScreen } from './screens/FamilyLinksScreen';
+import { NewFamilyLinkScreen } from './screens/NewFamilyLinkScreen';
+import { RelativeHomeScreen } from './screens/RelativeHomeScreen';
 
-/** Also available to a user who has no family. */
-export const familyLinksAccountScreens: ScreenMap = {};
+declare module '@/navigation/types' {
+  interface StackParams {
+    NewFamilyLink: undefined;
+  }
+}
+
+export const familyLinksScreens: ScreenMap = { FamilyLinks: FamilyLinksScreen, NewFamilyLink: NewFamilyLinkScreen };
+
+/** Also available to a user who has no family. The first entry is a relative's initial screen. */
+export const familyLinksAccountScreens: ScreenMap = { RelativeHome: RelativeHomeScreen };

@@ -1,3 +1,6 @@
 import type { ScreenMap } from '@/navigation/types';
 
-export const historyScreens: ScreenMap = {};
+import { HistoryScreen } from './screens/HistoryScreen';
+import { ReportsScreen } from './screens/ReportsScreen';
+
+export const historyScreens: ScreenMap = { History: HistoryScreen, Reports: ReportsScreen };

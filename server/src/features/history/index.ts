@@ -1,7 +1,9 @@
+import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
 import { reportEndpoints } from '@kaurimi/core/api/reports';
 import { getCsvFileName, transactionEndpoints } from '@kaurimi/core/api/transactions';
+import { hasPremiumHistory } from '@kaurimi/core/rules/plan';
 
-import { assertPremium, getMemberName } from '../../context/guards';
+import { getMemberName } from '../../context/guards';
 import { buildPage, PAGE_QUERY_LIMIT } from '../../db/pagination';
 import { defineRawRoute, defineRoute } from '../../http/route';
 import { serializeTransaction } from '../../ledger/serializeTransaction';
@@ -36,7 +38,7 @@ export const historyFeature: Feature = {
     }),
 
     defineRoute(reportEndpoints.get, (context, { query }) => {
-      if (context.family.premiumLapsedAt === null) assertPremium(context);
+      if (!hasPremiumHistory(context.family)) throw new RefusalError(refusals.premiumRequired);
       return buildReport(context, query.period, resolveMemberScope(context, query.memberId));
     }),
   ],

@@ -1,0 +1,17 @@
+import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
+import { PremiumGate } from '@/features/plan/components/PremiumGate';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { useViewer } from '@/lib/session/useOverview';
+
+import { ChallengeForm } from '../components/ChallengeForm';
+
+export function NewChallengeScreen() {
+  const { t } = useLocale();
+  const title = t('challenges.new');
+  if (!useViewer().hasParentRights) return <UnavailableFrame title={title} />;
+  return (
+    <PremiumGate title={title}>
+      <ChallengeForm />
+    </PremiumGate>
+  );
+}

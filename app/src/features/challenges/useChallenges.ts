@@ -1,0 +1,18 @@
+import { challengeEndpoints } from '@kaurimi/core/api/challenges';
+
+import { usePagedApiQuery } from '@/lib/api/useApiQuery';
+import { useUnsyncedInputs } from '@/lib/queue/useActionQueue';
+
+/** `challenges` lists the active ones first. `unsyncedChallenges` are still in the action queue. */
+export function useChallenges() {
+  const query = usePagedApiQuery(challengeEndpoints.list, { query: {} });
+  const loadedChallenges = query.data ?? [];
+  const unsyncedChallenges = useUnsyncedInputs(challengeEndpoints.create)
+    .map(({ body }) => body)
+    .filter(({ id }) => !loadedChallenges.some((challenge) => challenge.id === id));
+  const challenges = [
+    ...loadedChallenges.filter(({ status }) => status === 'active'),
+    ...loadedChallenges.filter(({ status }) => status !== 'active'),
+  ];
+  return { query, challenges, unsyncedChallenges };
+}

@@ -1,0 +1,61 @@
+import { familyLinkEndpoints, type IssuedFamilyLink, type NewFamilyLink } from '@kaurimi/core/api/familyLinks';
+import { useMutation } from '@tanstack/react-query';
+import { useController } from 'react-hook-form';
+
+import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { TextField } from '@/components/form/TextField';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { ActionButtons } from '@/components/layout/ActionButtons';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { useServerCall } from '@/features/auth/useServerCall';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { useProfiles } from '@/lib/session/useOverview';
+
+import { MemberCheckboxes } from './MemberCheckboxes';
+
+export function NewLinkForm({ onCreated }: { onCreated(link: IssuedFamilyLink): void }) {
+  const { t } = useLocale();
+  const callServer = useServerCall();
+  const children = useProfiles().filter(({ role }) => role === 'child');
+  const form = useSchemaForm(familyLinkEndpoints.create.body, {
+    relativeName: '',
+    memberIds: children.map(({ id }) => id),
+  });
+  const memberIds = useController({ control: form.control, name: 'memberIds' });
+  const creation = useMutation({
+    mutationFn: (body: NewFamilyLink) => callServer(familyLinkEndpoints.create, { body }),
+    onSuccess: (link) => onCreated(link),
+  });
+  const submitForm = form.handleSubmit((body) => creation.mutate(body));
+  return (
+    <ScreenFrame
+      title={t('familyLinks.new')}
+      footer={
+        <ActionButtons
+          primary={{ label: t('familyLinks.form.submit'), onPress: submitForm, isLoading: creation.isPending }}
+          error={creation.error}
+        />
+      }
+    >
+      <Card>
+        <TextField
+          control={form.control}
+          name="relativeName"
+          label={t('familyLinks.form.name')}
+          hint={t('familyLinks.form.nameHint')}
+          autoCapitalize="words"
+        />
+        <MemberCheckboxes
+          label={t('familyLinks.form.members')}
+          memberIds={memberIds.field.value}
+          onChange={memberIds.field.onChange}
+          error={memberIds.fieldState.error?.message}
+        />
+      </Card>
+      <Notice icon="shield-checkmark" message={t('familyLinks.form.privacy')} />
+      <DiscardGuard isDirty={form.formState.isDirty} mutation={creation} />
+    </ScreenFrame>
+  );
+}
