@@ -33,3 +33,14 @@ export function createChallenge(parent, fields = {}) {
     ...fields,
   });
 }
+
+/** A Premium family whose children are linked to a relative with no family. */
+export async function createLinkedFamily(server, fields = {}) {
+  const clients = await createPremiumFamily(server, fields);
+  return { ...clients, ...(await linkRelative(server, clients.parent, clients.children)) };
+}
+
+/** The returned gift's `id` is the id of its pending request. */
+export function sendGift(relative, member, fields = {}, headers = {}) {
+  return relative.post('/relative/gifts', { memberId: member.id, coins: 25, ...fields }, headers);
+}
