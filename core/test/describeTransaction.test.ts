@@ -4,7 +4,13 @@ import { getTranslator } from '../src/i18n/translator';
 import { describeTransaction } from '../src/rules/describeTransaction';
 
 function describeInEnglish(fields) {
-  const defaults = { kind: 'transfer', bucket: 'spendable', coins: 10, isReversal: false, counterpartyName: 'Leo' };
+  const defaults = {
+    kind: 'transfer',
+    bucket: 'spendable',
+    coins: 10,
+    isReversal: false,
+    counterpartyName: 'Leo',
+  };
   return describeTransaction({ ...defaults, ...fields }, getTranslator('en'));
 }
 

@@ -8,7 +8,12 @@ test('a daily report has 7 days and ends today', () => {
 });
 
 test('weeks start on Monday, also when today is Sunday', () => {
-  expect(listReportStartDates('weekly', '2027-03-07')).toEqual(['2027-02-08', '2027-02-15', '2027-02-22', '2027-03-01']);
+  expect(listReportStartDates('weekly', '2027-03-07')).toEqual([
+    '2027-02-08',
+    '2027-02-15',
+    '2027-02-22',
+    '2027-03-01',
+  ]);
 });
 
 test('months start on the 1st and cross the year', () => {

@@ -2,7 +2,15 @@ import { MAX_ACTIVE_CHALLENGES } from '@kaurimi/core/api/challenges';
 import { describe, expect, test } from 'vitest';
 
 import { createChallenge, createPremiumFamily, lapsePremium } from '../../test/support/community';
-import { addMember, createFamily, createTask, earnCoins, getViewer, submitCompletion, updateMember } from '../../test/support/families';
+import {
+  addMember,
+  createFamily,
+  createTask,
+  earnCoins,
+  getViewer,
+  submitCompletion,
+  updateMember,
+} from '../../test/support/families';
 import { setUpTestServer } from '../../test/support/testServer';
 
 const server = setUpTestServer();
@@ -24,10 +32,15 @@ async function listPayments(parent) {
 
 describe('progress', () => {
   test('approving one of three copies of a task adds 1', async () => {
-    const { parent, children } = await startChallenge({ targetCount: 3 }, { childNames: ['Mia', 'Leo', 'Zoé'] });
+    const { parent, children } = await startChallenge(
+      { targetCount: 3 },
+      { childNames: ['Mia', 'Leo', 'Zoé'] },
+    );
     const { items: tasks } = await parent.post('/tasks', { title: 'Tidy up', reward: 10, allChildren: true });
     const requests = await Promise.all(
-      children.map((child) => child.post(`/tasks/${tasks.find((task) => task.assigneeId === child.id).id}/done`)),
+      children.map((child) =>
+        child.post(`/tasks/${tasks.find((task) => task.assigneeId === child.id).id}/done`),
+      ),
     );
     await parent.post(`/requests/${requests[0].id}/approve`);
     expect(await getLatestChallenge(children[1])).toMatchObject({ progress: 1, status: 'active' });
@@ -93,7 +106,10 @@ describe('winning', () => {
     const { parent } = await startChallenge({ targetCount: 1 }, { childNames: [] });
     await addMember(server, parent, { name: 'Ben', role: 'adult' });
     await earnCoins(parent, parent, 10);
-    expect(await listPayments(parent)).toEqual([['Ada', 80], ['Ben', 80]]);
+    expect(await listPayments(parent)).toEqual([
+      ['Ada', 80],
+      ['Ben', 80],
+    ]);
   });
 
   test('concurrent approvals past the target pay once', async () => {
@@ -116,7 +132,10 @@ describe('expiry', () => {
   test("a challenge expires at the family's midnight, without a job", async () => {
     const { child } = await startChallenge({}, { timeZone: 'Asia/Kolkata' });
     server.clock.setTime('2027-03-07T23:55:00+05:30');
-    expect(await getLatestChallenge(child)).toMatchObject({ status: 'active', endsAt: '2027-03-07T18:30:00.000Z' });
+    expect(await getLatestChallenge(child)).toMatchObject({
+      status: 'active',
+      endsAt: '2027-03-07T18:30:00.000Z',
+    });
     server.clock.setTime('2027-03-08T00:00:00+05:30');
     expect(await getLatestChallenge(child)).toMatchObject({ status: 'expired' });
   });
@@ -187,14 +206,19 @@ describe('creating and deleting', () => {
     await expect(createChallenge(child)).rejects.toMatchObject({ code: 'forbidden' });
   });
 
-  test.each([{ endDate: '2027-02-28' }, { targetCount: 0 }, { reward: 10_001 }])('%o is invalid input', async (fields) => {
-    const { parent } = await createPremiumFamily(server, { childNames: [] });
-    await expect(createChallenge(parent, fields)).rejects.toMatchObject({ code: 'invalid_input' });
-  });
+  test.each([{ endDate: '2027-02-28' }, { targetCount: 0 }, { reward: 10_001 }])(
+    '%o is invalid input',
+    async (fields) => {
+      const { parent } = await createPremiumFamily(server, { childNames: [] });
+      await expect(createChallenge(parent, fields)).rejects.toMatchObject({ code: 'invalid_input' });
+    },
+  );
 
   test('a repeated id is refused', async () => {
     const { parent, challenge } = await startChallenge();
-    await expect(createChallenge(parent, { id: challenge.id })).rejects.toMatchObject({ code: 'already_exists' });
+    await expect(createChallenge(parent, { id: challenge.id })).rejects.toMatchObject({
+      code: 'already_exists',
+    });
   });
 
   test('the number of active challenges is limited', async () => {
@@ -213,7 +237,9 @@ describe('creating and deleting', () => {
   test('a won challenge cannot be deleted', async () => {
     const { parent, child, challenge } = await startChallenge({ targetCount: 1 });
     await earnCoins(parent, child, 10);
-    await expect(parent.delete(`/challenges/${challenge.id}`)).rejects.toMatchObject({ code: 'challenge_won' });
+    await expect(parent.delete(`/challenges/${challenge.id}`)).rejects.toMatchObject({
+      code: 'challenge_won',
+    });
   });
 
   test("another family's challenge is not found", async () => {

@@ -8,7 +8,10 @@ import { setUpTestServer } from '../../test/support/testServer';
 const server = setUpTestServer();
 
 async function downloadRecords(client, query = '', headers = {}) {
-  return parse(await client.get(`/transactions.csv?${query}`, undefined, headers), { bom: true, columns: true });
+  return parse(await client.get(`/transactions.csv?${query}`, undefined, headers), {
+    bom: true,
+    columns: true,
+  });
 }
 
 async function exportEntry(entry, familyFields = {}) {
@@ -63,7 +66,9 @@ test.each([
 ])('the header and lines follow language=%s', async (language, expected) => {
   const { parent, child } = await createFamily(server);
   await earnCoins(parent, child, 50);
-  expect(await downloadRecords(parent, 'kind=reward', { 'accept-language': language })).toMatchObject([expected]);
+  expect(await downloadRecords(parent, 'kind=reward', { 'accept-language': language })).toMatchObject([
+    expected,
+  ]);
 });
 
 test('an earner exports only their own rows', async () => {

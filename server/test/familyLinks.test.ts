@@ -3,7 +3,13 @@ import { DAY_MS } from '@kaurimi/core/rules/duration';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
-import { createLinkCode, createLinkedFamily, createPremiumFamily, lapsePremium, linkRelative } from '../../test/support/community';
+import {
+  createLinkCode,
+  createLinkedFamily,
+  createPremiumFamily,
+  lapsePremium,
+  linkRelative,
+} from '../../test/support/community';
 import { addMember, createFamily, signIn } from '../../test/support/families';
 import { setUpTestServer } from '../../test/support/testServer';
 
@@ -12,7 +18,11 @@ const server = setUpTestServer();
 async function createUnusedCode() {
   const clients = await createPremiumFamily(server);
   const link = await createLinkCode(clients.parent, clients.children);
-  return { ...clients, link, acceptCode: (client, code = link.code) => client.post('/relative/links', { code }) };
+  return {
+    ...clients,
+    link,
+    acceptCode: (client, code = link.code) => client.post('/relative/links', { code }),
+  };
 }
 
 async function listLinkedMembers(relative) {
@@ -20,7 +30,9 @@ async function listLinkedMembers(relative) {
 }
 
 async function setAvatar(member) {
-  const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } }).jpeg().toBuffer();
+  const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+    .jpeg()
+    .toBuffer();
   const formData = new FormData();
   formData.append('photo', new Blob([jpeg]), 'photo.jpg');
   const { id } = await member.post('/photos', formData);
@@ -38,7 +50,9 @@ describe('link codes', () => {
 
   test('the parent sees who used the code', async () => {
     const { parent, relative } = await createLinkedFamily(server);
-    expect((await parent.get('/family-links')).items).toMatchObject([{ status: 'active', relativeEmail: relative.email }]);
+    expect((await parent.get('/family-links')).items).toMatchObject([
+      { status: 'active', relativeEmail: relative.email },
+    ]);
   });
 
   test('the list does not repeat an unused code', async () => {
@@ -50,7 +64,9 @@ describe('link codes', () => {
     const { acceptCode } = await createUnusedCode();
     const users = [await signIn(server), await signIn(server)];
     const results = await Promise.allSettled(users.map((user) => acceptCode(user)));
-    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([{ reason: { code: 'invalid_code' } }]);
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { code: 'invalid_code' } },
+    ]);
   });
 
   test('a code expires after 7 days', async () => {
@@ -62,7 +78,9 @@ describe('link codes', () => {
 
   test('a link code does not sign a device in as a member', async () => {
     const { link, child } = await createUnusedCode();
-    await expect(child.post('/auth/join', { inviteCode: link.code })).rejects.toMatchObject({ code: 'invalid_code' });
+    await expect(child.post('/auth/join', { inviteCode: link.code })).rejects.toMatchObject({
+      code: 'invalid_code',
+    });
   });
 
   test("a member cannot use their own family's code", async () => {
@@ -84,7 +102,9 @@ describe('link codes', () => {
   test('a second code from the same family extends the link', async () => {
     const { parent, relative } = await createLinkedFamily(server);
     await linkRelative(server, parent, [await addMember(server, parent, { name: 'Leo' })], relative);
-    expect((await relative.get('/relative/home')).families).toMatchObject([{ members: [{ name: 'Mia' }, { name: 'Leo' }] }]);
+    expect((await relative.get('/relative/home')).families).toMatchObject([
+      { members: [{ name: 'Mia' }, { name: 'Leo' }] },
+    ]);
   });
 
   test('a Free family cannot create a code', async () => {
@@ -160,11 +180,14 @@ describe('ending a link', () => {
     await expect(acceptCode(await signIn(server))).rejects.toMatchObject({ code: 'invalid_code' });
   });
 
-  test.each(['/family-links', '/relative/links'])("another family's parent cannot end it through %s", async (path) => {
-    const { link } = await createLinkedFamily(server);
-    const { parent: stranger } = await createFamily(server, { childNames: [] });
-    await expect(stranger.delete(`${path}/${link.id}`)).rejects.toMatchObject({ code: 'not_found' });
-  });
+  test.each(['/family-links', '/relative/links'])(
+    "another family's parent cannot end it through %s",
+    async (path) => {
+      const { link } = await createLinkedFamily(server);
+      const { parent: stranger } = await createFamily(server, { childNames: [] });
+      await expect(stranger.delete(`${path}/${link.id}`)).rejects.toMatchObject({ code: 'not_found' });
+    },
+  );
 
   test('it ends as soon as the family is marked deleted', async () => {
     const { family, relative } = await createLinkedFamily(server);

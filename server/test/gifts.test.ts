@@ -1,7 +1,13 @@
 import { MAX_PENDING_GIFTS_PER_LINK } from '@kaurimi/core/api/familyLinks';
 import { expect, test } from 'vitest';
 
-import { createLinkedFamily, createPremiumFamily, lapsePremium, linkRelative, sendGift } from '../../test/support/community';
+import {
+  createLinkedFamily,
+  createPremiumFamily,
+  lapsePremium,
+  linkRelative,
+  sendGift,
+} from '../../test/support/community';
 import { createFamily, getViewer } from '../../test/support/families';
 import { setUpTestServer } from '../../test/support/testServer';
 
@@ -46,7 +52,10 @@ test('concurrent approvals credit a gift once', async () => {
 
 test('the child learns nothing of a pending gift', async () => {
   const { child } = await createPendingGift();
-  expect((await child.get('/home')).overview).toMatchObject({ pendingRequests: [], unreadNotificationCount: 0 });
+  expect((await child.get('/home')).overview).toMatchObject({
+    pendingRequests: [],
+    unreadNotificationCount: 0,
+  });
   expect((await child.get('/requests')).items).toEqual([]);
 });
 
@@ -59,7 +68,10 @@ test('the child is notified of an approved gift', async () => {
 test('a rejected gift pays nothing and stays hidden from the child', async () => {
   const { parent, child, gift } = await createPendingGift();
   await parent.post(`/requests/${gift.id}/reject`);
-  expect((await child.get('/home')).overview).toMatchObject({ viewer: { spendable: 0 }, unreadNotificationCount: 0 });
+  expect((await child.get('/home')).overview).toMatchObject({
+    viewer: { spendable: 0 },
+    unreadNotificationCount: 0,
+  });
   expect((await child.get('/requests')).items).toEqual([]);
 });
 
@@ -77,7 +89,9 @@ test("a relative does not see another relative's gifts", async () => {
 
 test('a relative cannot approve their own gift', async () => {
   const { relative, gift } = await createPendingGift();
-  await expect(relative.post(`/requests/${gift.id}/approve`)).rejects.toMatchObject({ code: 'family_required' });
+  await expect(relative.post(`/requests/${gift.id}/approve`)).rejects.toMatchObject({
+    code: 'family_required',
+  });
 });
 
 test('a gift repeated with one idempotency key is created once', async () => {
@@ -128,6 +142,7 @@ test.each([0, 2.5, 10_001])('a gift of %d coins is invalid input', async (coins)
 
 test('the number of pending gifts from one relative is limited', async () => {
   const { child, relative } = await createLinkedFamily(server);
-  for (let giftCount = 0; giftCount < MAX_PENDING_GIFTS_PER_LINK; giftCount += 1) await sendGift(relative, child);
+  for (let giftCount = 0; giftCount < MAX_PENDING_GIFTS_PER_LINK; giftCount += 1)
+    await sendGift(relative, child);
   await expect(sendGift(relative, child)).rejects.toMatchObject({ code: 'limit_reached' });
 });

@@ -9,4 +9,7 @@ declare module '@/navigation/types' {
   }
 }
 
-export const challengesScreens: ScreenMap = { Challenges: ChallengesScreen, NewChallenge: NewChallengeScreen };
+export const challengesScreens: ScreenMap = {
+  Challenges: ChallengesScreen,
+  NewChallenge: NewChallengeScreen,
+};

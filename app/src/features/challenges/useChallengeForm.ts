@@ -21,7 +21,10 @@ function createFormSchema(today: CalendarDate) {
     title: titleSchema,
     targetCount: createIntegerInputSchema(targetCountSchema),
     reward: createIntegerInputSchema(rewardSchema),
-    endDate: dateSchema.refine((date) => date >= today, createIssueMessage('challenges.refusals.endDateInPast')),
+    endDate: dateSchema.refine(
+      (date) => date >= today,
+      createIssueMessage('challenges.refusals.endDateInPast'),
+    ),
   });
 }
 

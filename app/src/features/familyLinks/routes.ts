@@ -10,7 +10,10 @@ declare module '@/navigation/types' {
   }
 }
 
-export const familyLinksScreens: ScreenMap = { FamilyLinks: FamilyLinksScreen, NewFamilyLink: NewFamilyLinkScreen };
+export const familyLinksScreens: ScreenMap = {
+  FamilyLinks: FamilyLinksScreen,
+  NewFamilyLink: NewFamilyLinkScreen,
+};
 
 /** Also available to a user who has no family. The first entry is a relative's initial screen. */
 export const familyLinksAccountScreens: ScreenMap = { RelativeHome: RelativeHomeScreen };

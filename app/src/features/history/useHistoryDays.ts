@@ -1,4 +1,8 @@
-import { type HistoryEntry, transactionEndpoints, type TransactionFilter } from '@kaurimi/core/api/transactions';
+import {
+  type HistoryEntry,
+  transactionEndpoints,
+  type TransactionFilter,
+} from '@kaurimi/core/api/transactions';
 import type { CalendarDate } from '@kaurimi/core/rules/calendar';
 import { getLocalDate } from '@kaurimi/core/rules/timeZone';
 import { useMemo } from 'react';

@@ -18,21 +18,28 @@ export function ChallengeCard({ challenge, canManage }: { challenge: Challenge; 
   const palette = usePalette();
   const { family, today } = useOverview();
   const { id, endDate, wonAt } = challenge;
-  const isDeleting = useUnsyncedInputs(challengeEndpoints.delete, ({ params }) => params.id === id).length > 0;
+  const isDeleting =
+    useUnsyncedInputs(challengeEndpoints.delete, ({ params }) => params.id === id).length > 0;
   // Derived again here, because midnight causes no refetch of the list.
   const status = getChallengeStatus(challenge, today);
   const finishDate = wonAt ? getLocalDate(wonAt, family.timeZone) : endDate;
   const canDelete = canManage && status !== 'won' && !isDeleting;
   return (
     <Card
-      overline={status === 'active' ? t('challenges.until', { date: formatDate(endDate) }) : formatDate(finishDate, 'fullDate')}
+      overline={
+        status === 'active'
+          ? t('challenges.until', { date: formatDate(endDate) })
+          : formatDate(finishDate, 'fullDate')
+      }
       title={challenge.title}
       trailing={canDelete && <DeleteChallengeButton challenge={challenge} />}
     >
       <ChallengeProgress
         challenge={challenge}
         progress={challenge.progress}
-        statusPill={isDeleting ? <PendingSyncPill /> : <ChallengeStatusPill status={status} endDate={endDate} />}
+        statusPill={
+          isDeleting ? <PendingSyncPill /> : <ChallengeStatusPill status={status} endDate={endDate} />
+        }
         barColor={status === 'expired' ? palette.muted : undefined}
       />
     </Card>

@@ -27,7 +27,13 @@ export function ChallengeProgress({ challenge, progress, statusPill, barColor }:
         <AppText variant="bodyStrong">{progressText}</AppText>
         {statusPill}
       </Row>
-      <ProgressBar label={title} value={progress} target={targetCount} valueText={progressText} color={barColor} />
+      <ProgressBar
+        label={title}
+        value={progress}
+        target={targetCount}
+        valueText={progressText}
+        color={barColor}
+      />
       <Row justify="space-between">
         <AppText variant="caption" color="secondary">
           {rewardLabel}

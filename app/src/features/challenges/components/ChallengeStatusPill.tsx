@@ -12,5 +12,11 @@ export function ChallengeStatusPill({ status, endDate }: Pick<Challenge, 'status
   if (status === 'expired') return <Pill icon="flag" label={t('challenges.status.expired')} />;
   if (endDate === today) return <Pill tone="warning" icon="alarm" label={t('challenges.status.lastDay')} />;
   const remainingDayCount = countDaysBetween(today, endDate) + 1;
-  return <Pill tone="accent" icon="hourglass" label={t('challenges.status.daysLeft', { days: remainingDayCount })} />;
+  return (
+    <Pill
+      tone="accent"
+      icon="hourglass"
+      label={t('challenges.status.daysLeft', { days: remainingDayCount })}
+    />
+  );
 }

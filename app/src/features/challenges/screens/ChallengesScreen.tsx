@@ -55,7 +55,11 @@ function ChallengeList() {
       renderItem={({ item }) => <ChallengeCard challenge={item} canManage={canManage} />}
       emptyState={renderEmptyState()}
       afterItems={<NextPageButton query={query} />}
-      footer={canManage && <ActionButtons primary={{ label: t('challenges.new'), icon: 'add', onPress: openForm }} />}
+      footer={
+        canManage && (
+          <ActionButtons primary={{ label: t('challenges.new'), icon: 'add', onPress: openForm }} />
+        )
+      }
     >
       <LapsedNotice />
       {unsyncedChallenges.map((challenge) => (

@@ -27,7 +27,11 @@ export function AcceptLinkForm({ onAccepted }: { onAccepted?(): void }) {
         onSubmitEditing={() => submitForm()}
       />
       <ActionButtons
-        primary={{ label: t('familyLinks.accept.submit'), onPress: submitForm, isLoading: acceptance.isPending }}
+        primary={{
+          label: t('familyLinks.accept.submit'),
+          onPress: submitForm,
+          isLoading: acceptance.isPending,
+        }}
         error={acceptance.error}
       />
     </>

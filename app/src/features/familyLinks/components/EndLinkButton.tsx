@@ -37,7 +37,12 @@ export function EndLinkButton({ endpoint, linkId, counterpartyName, message }: E
         <ConfirmSheet
           title={label}
           message={message}
-          confirm={{ label: t('familyLinks.end.confirm'), variant: 'danger', isLoading: removal.isPending, onPress: removal.mutate }}
+          confirm={{
+            label: t('familyLinks.end.confirm'),
+            variant: 'danger',
+            isLoading: removal.isPending,
+            onPress: removal.mutate,
+          }}
           error={removal.error}
           onClose={() => setIsConfirming(false)}
         />

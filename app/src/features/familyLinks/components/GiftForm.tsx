@@ -31,10 +31,20 @@ export function GiftForm({ recipient, onSent }: { recipient: LinkedMember; onSen
   const submitForm = form.handleSubmit((values) => submission.mutate(values, { onSuccess: onSent }));
   return (
     <>
-      <TextField control={form.control} name="coins" label={t('familyLinks.gift.coins')} inputMode="numeric" />
+      <TextField
+        control={form.control}
+        name="coins"
+        label={t('familyLinks.gift.coins')}
+        inputMode="numeric"
+      />
       <TextField control={form.control} name="message" label={t('familyLinks.gift.message')} multiline />
       <ActionButtons
-        primary={{ label: t('familyLinks.gift.send'), icon: 'gift', onPress: submitForm, isLoading: submission.isPending }}
+        primary={{
+          label: t('familyLinks.gift.send'),
+          icon: 'gift',
+          onPress: submitForm,
+          isLoading: submission.isPending,
+        }}
         error={submission.error}
       />
     </>

@@ -23,7 +23,11 @@ export function LinkCodeFrame({ link }: { link: IssuedFamilyLink }) {
         <CodeDisplay code={link.code} />
         <AppText>{t('familyLinks.code.instructions', { name, button: t('auth.start.relative') })}</AppText>
       </Card>
-      <Notice tone="warning" icon="time" message={t('familyLinks.code.validity', { days: INVITE_LIFETIME_DAYS })} />
+      <Notice
+        tone="warning"
+        icon="time"
+        message={t('familyLinks.code.validity', { days: INVITE_LIFETIME_DAYS })}
+      />
     </ScreenFrame>
   );
 }

@@ -18,7 +18,11 @@ export function LinkListCard() {
     <Card overline={t('familyLinks.list.overline')}>
       {!links && <QueryFallback query={query} />}
       {links?.length === 0 && (
-        <EmptyState icon="link" title={t('familyLinks.list.emptyTitle')} message={t('familyLinks.list.explanation')} />
+        <EmptyState
+          icon="link"
+          title={t('familyLinks.list.emptyTitle')}
+          message={t('familyLinks.list.explanation')}
+        />
       )}
       {links?.map((link, index) => (
         <Fragment key={link.id}>

@@ -31,7 +31,9 @@ export function LinkRow({ link }: { link: FamilyLink }) {
           endpoint={familyLinkEndpoints.end}
           linkId={link.id}
           counterpartyName={link.relativeName}
-          message={t(link.status === 'active' ? 'familyLinks.end.activeMessage' : 'familyLinks.end.unusedMessage')}
+          message={t(
+            link.status === 'active' ? 'familyLinks.end.activeMessage' : 'familyLinks.end.unusedMessage',
+          )}
         />
       }
     >
@@ -41,7 +43,10 @@ export function LinkRow({ link }: { link: FamilyLink }) {
         </AppText>
       )}
       <Row>
-        <Pill {...STATUS_PILLS[link.status]} label={t(`familyLinks.status.${link.status}`, { date: expiryDate })} />
+        <Pill
+          {...STATUS_PILLS[link.status]}
+          label={t(`familyLinks.status.${link.status}`, { date: expiryDate })}
+        />
       </Row>
     </ListRow>
   );

@@ -29,12 +29,18 @@ export function LinkedFamilyCard({ family, onSelectRecipient }: LinkedFamilyCard
         />
       }
     >
-      {!family.acceptsGifts && <Notice tone="warning" message={t('familyLinks.refusals.receiverNotPremium')} />}
+      {!family.acceptsGifts && (
+        <Notice tone="warning" message={t('familyLinks.refusals.receiverNotPremium')} />
+      )}
       {family.members.length === 0 && <Notice message={t('familyLinks.home.noMembers')} />}
       {family.members.map((member) => (
         <Fragment key={member.id}>
           <Separator />
-          <LinkedMemberRow member={member} acceptsGifts={family.acceptsGifts} onSendGift={() => onSelectRecipient(member)} />
+          <LinkedMemberRow
+            member={member}
+            acceptsGifts={family.acceptsGifts}
+            onSendGift={() => onSelectRecipient(member)}
+          />
         </Fragment>
       ))}
     </Card>

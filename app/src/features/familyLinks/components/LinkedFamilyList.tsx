@@ -22,7 +22,12 @@ export function LinkedFamilyList({ families, gifts }: RelativeHome) {
         <LinkedFamilyCard key={family.linkId} family={family} onSelectRecipient={setRecipient} />
       ))}
       <SentGiftsCard families={families} gifts={gifts} />
-      <Button variant="outline" icon="keypad" label={t('familyLinks.accept.another')} onPress={() => setIsEnteringCode(true)} />
+      <Button
+        variant="outline"
+        icon="keypad"
+        label={t('familyLinks.accept.another')}
+        onPress={() => setIsEnteringCode(true)}
+      />
       {recipient && (
         <Sheet
           title={t('familyLinks.gift.title', { name: recipient.name })}
@@ -33,7 +38,11 @@ export function LinkedFamilyList({ families, gifts }: RelativeHome) {
         </Sheet>
       )}
       {isEnteringCode && (
-        <Sheet title={t('familyLinks.accept.title')} description={t('familyLinks.accept.explanation')} onClose={closeCodeSheet}>
+        <Sheet
+          title={t('familyLinks.accept.title')}
+          description={t('familyLinks.accept.explanation')}
+          onClose={closeCodeSheet}
+        >
           <AcceptLinkForm onAccepted={closeCodeSheet} />
         </Sheet>
       )}

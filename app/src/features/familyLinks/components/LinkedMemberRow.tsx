@@ -22,7 +22,11 @@ export function LinkedMemberRow({ member, acceptsGifts, onSendGift }: LinkedMemb
         <ListRow
           leading={<Avatar member={member} />}
           title={name}
-          subtitle={birthday ? t('familyLinks.home.birthday', { date: formatDate(birthday, 'dayMonthShort') }) : undefined}
+          subtitle={
+            birthday
+              ? t('familyLinks.home.birthday', { date: formatDate(birthday, 'dayMonthShort') })
+              : undefined
+          }
         />
       </View>
       {acceptsGifts && (

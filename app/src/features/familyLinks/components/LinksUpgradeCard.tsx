@@ -13,7 +13,11 @@ export function LinksUpgradeCard() {
         tone="warning"
         title={t('familyLinks.upgrade.title')}
         message={t('familyLinks.list.explanation')}
-        action={{ label: t('familyLinks.upgrade.action'), variant: 'solid', onPress: () => navigation.navigate('Upgrade') }}
+        action={{
+          label: t('familyLinks.upgrade.action'),
+          variant: 'solid',
+          onPress: () => navigation.navigate('Upgrade'),
+        }}
       />
     </Card>
   );

@@ -13,7 +13,9 @@ export function MemberCheckboxes({ memberIds, onChange, ...frameProps }: MemberC
   const profiles = useProfiles();
 
   function toggleMember(memberId: string): void {
-    onChange(memberIds.includes(memberId) ? memberIds.filter((id) => id !== memberId) : [...memberIds, memberId]);
+    onChange(
+      memberIds.includes(memberId) ? memberIds.filter((id) => id !== memberId) : [...memberIds, memberId],
+    );
   }
 
   return (

@@ -1,4 +1,8 @@
-import { familyLinkEndpoints, type IssuedFamilyLink, type NewFamilyLink } from '@kaurimi/core/api/familyLinks';
+import {
+  familyLinkEndpoints,
+  type IssuedFamilyLink,
+  type NewFamilyLink,
+} from '@kaurimi/core/api/familyLinks';
 import { useMutation } from '@tanstack/react-query';
 import { useController } from 'react-hook-form';
 
@@ -34,7 +38,11 @@ export function NewLinkForm({ onCreated }: { onCreated(link: IssuedFamilyLink): 
       title={t('familyLinks.new')}
       footer={
         <ActionButtons
-          primary={{ label: t('familyLinks.form.submit'), onPress: submitForm, isLoading: creation.isPending }}
+          primary={{
+            label: t('familyLinks.form.submit'),
+            onPress: submitForm,
+            isLoading: creation.isPending,
+          }}
           error={creation.error}
         />
       }

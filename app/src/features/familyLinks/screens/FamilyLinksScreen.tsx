@@ -29,7 +29,11 @@ export function FamilyLinksScreen() {
     <ScreenFrame
       title={title}
       subtitle={t('familyLinks.subtitle')}
-      footer={canCreateLink && <ActionButtons primary={{ label: t('familyLinks.new'), icon: 'add', onPress: openForm }} />}
+      footer={
+        canCreateLink && (
+          <ActionButtons primary={{ label: t('familyLinks.new'), icon: 'add', onPress: openForm }} />
+        )
+      }
     >
       {hasParentRights && (
         <>

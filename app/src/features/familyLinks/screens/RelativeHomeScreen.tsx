@@ -31,7 +31,11 @@ export function RelativeHomeScreen() {
     />
   );
   return (
-    <ScreenFrame title={t('familyLinks.home.title')} subtitle={user?.email} headerActions={isRelative && settingsButton}>
+    <ScreenFrame
+      title={t('familyLinks.home.title')}
+      subtitle={user?.email}
+      headerActions={isRelative && settingsButton}
+    >
       <QueryBoundary query={query}>
         {({ families, gifts }) =>
           families.length > 0 ? (
@@ -44,7 +48,11 @@ export function RelativeHomeScreen() {
         }
       </QueryBoundary>
       {isRelative && (
-        <Button variant="plain" label={t('familyLinks.home.startFamily')} onPress={() => navigation.navigate('Start')} />
+        <Button
+          variant="plain"
+          label={t('familyLinks.home.startFamily')}
+          onPress={() => navigation.navigate('Start')}
+        />
       )}
     </ScreenFrame>
   );

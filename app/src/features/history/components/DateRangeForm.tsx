@@ -27,8 +27,13 @@ interface DateRangeFormProps {
 
 export function DateRangeForm({ initialRange, onSubmit }: DateRangeFormProps) {
   const { t } = useLocale();
-  const form = useSchemaForm(dateRangeSchema, { from: initialRange.from ?? null, to: initialRange.to ?? null });
-  const submitForm = form.handleSubmit(({ from, to }) => onSubmit({ from: from ?? undefined, to: to ?? undefined }));
+  const form = useSchemaForm(dateRangeSchema, {
+    from: initialRange.from ?? null,
+    to: initialRange.to ?? null,
+  });
+  const submitForm = form.handleSubmit(({ from, to }) =>
+    onSubmit({ from: from ?? undefined, to: to ?? undefined }),
+  );
   const clearRange = () => onSubmit({ from: undefined, to: undefined });
   return (
     <>

@@ -20,7 +20,10 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps) {
   const { t, formatDate } = useLocale();
   const [openSheet, setOpenSheet] = useState<'kind' | 'dates' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const kindChoices = transactionKindSchema.options.map((kind) => ({ value: kind, label: t(`history.kinds.${kind}`) }));
+  const kindChoices = transactionKindSchema.options.map((kind) => ({
+    value: kind,
+    label: t(`history.kinds.${kind}`),
+  }));
 
   function updateFilter(changes: TransactionFilter): void {
     closeSheet();

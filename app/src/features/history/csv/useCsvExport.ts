@@ -7,6 +7,11 @@ import { useOverview } from '@/lib/session/useOverview';
 
 import { shareCsvFile } from './shareCsvFile';
 
+/** A refusal also arrives as bytes, and the API client expects it as parsed JSON. */
+function decodeRefusal(body: unknown, _headers: unknown, status = 0): unknown {
+  return status >= 400 && body instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(body)) : body;
+}
+
 /** Returns bytes, because decoding the reply as text would strip the byte order mark. */
 async function downloadCsv(api: ApiClient, filter: TransactionFilter): Promise<ArrayBuffer> {
   // A long history can take minutes, so the timeout applies to a stalled download instead of the whole one.
@@ -16,6 +21,7 @@ async function downloadCsv(api: ApiClient, filter: TransactionFilter): Promise<A
   try {
     return await api.send<ArrayBuffer>(createApiRequest(transactionEndpoints.exportCsv, { query: filter }), {
       responseType: 'arraybuffer',
+      transformResponse: decodeRefusal,
       timeout: 0,
       signal: controller.signal,
       onDownloadProgress() {
@@ -32,6 +38,7 @@ export function useCsvExport() {
   const { api } = useAccountScope();
   const { today } = useOverview();
   return useMutation({
-    mutationFn: async (filter: TransactionFilter) => shareCsvFile(getCsvFileName(today), await downloadCsv(api, filter)),
+    mutationFn: async (filter: TransactionFilter) =>
+      shareCsvFile(getCsvFileName(today), await downloadCsv(api, filter)),
   });
 }

@@ -34,7 +34,10 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
         icon="search"
         title={t('history.noMatch.title')}
         message={t('history.noMatch.message')}
-        action={{ label: t('history.noMatch.clear'), onPress: () => setFilter({ memberId: filter.memberId }) }}
+        action={{
+          label: t('history.noMatch.clear'),
+          onPress: () => setFilter({ memberId: filter.memberId }),
+        }}
       />
     );
   }

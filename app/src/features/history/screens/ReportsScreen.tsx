@@ -57,12 +57,21 @@ function ReportsFrame() {
     >
       <LapsedNotice />
       <MemberFilter memberId={memberId} onChange={setMemberId} />
-      <SegmentedControl label={t('reports.rangeLabel')} choices={periodChoices} value={period} onChange={setPeriod} />
-      <QueryBoundary query={reportQuery}>{(report) => <ReportCard report={report} period={period} />}</QueryBoundary>
+      <SegmentedControl
+        label={t('reports.rangeLabel')}
+        choices={periodChoices}
+        value={period}
+        onChange={setPeriod}
+      />
+      <QueryBoundary query={reportQuery}>
+        {(report) => <ReportCard report={report} period={period} />}
+      </QueryBoundary>
       <Notice
         tone="neutral"
         icon="document-text"
-        message={member ? t('reports.export.memberScope', { name: member.name }) : t('reports.export.familyScope')}
+        message={
+          member ? t('reports.export.memberScope', { name: member.name }) : t('reports.export.familyScope')
+        }
       />
     </ScreenFrame>
   );
