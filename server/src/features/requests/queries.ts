@@ -2,14 +2,14 @@ import { MAX_QUEUE_LENGTH } from '@kaurimi/core/api/requests';
 
 import { requireFound } from '../../context/guards';
 import type { FamilyContext, MemberContext } from '../../context/types';
-import { defineStatement } from '../../db/connection';
+import { defineWideSelect } from '../../db/connection';
 import { REQUEST_COLUMNS, type RequestRow } from './tables';
 
-const selectRequest = defineStatement<RequestRow>(
+const selectRequest = defineWideSelect<RequestRow>(
   'select_request',
   `select ${REQUEST_COLUMNS} from requests where id = $1`,
 );
-const selectPendingRequests = defineStatement<RequestRow>(
+const selectPendingRequests = defineWideSelect<RequestRow>(
   'select_pending_requests',
   `select ${REQUEST_COLUMNS} from requests
    where family_id = $1 and status = 'pending' and ($2 or (member_id = $3 and type <> 'gift'))

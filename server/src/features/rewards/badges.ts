@@ -13,7 +13,12 @@ const insertBadge = defineStatement<{ id: string }>(
    on conflict do nothing returning id`,
 );
 
-function notifyOfBadge(context: FamilyWriteContext, member: MemberRow, type: 'streak' | 'rank', level: number): void {
+function notifyOfBadge(
+  context: FamilyWriteContext,
+  member: MemberRow,
+  type: 'streak' | 'rank',
+  level: number,
+): void {
   notifyMembers(context, [member], {
     topic: 'achievements',
     messageKey: `events.badge.${type}`,
@@ -29,7 +34,9 @@ export async function awardStreakBadges(
   previousStreakDays: number,
   streakDays: number,
 ): Promise<void> {
-  for (const milestone of STREAK_MILESTONES.filter((days) => previousStreakDays < days && days <= streakDays)) {
+  for (const milestone of STREAK_MILESTONES.filter(
+    (days) => previousStreakDays < days && days <= streakDays,
+  )) {
     const values = [createId(), member.id, `streak_${milestone}`, context.nowIso];
     // A later run can reach the milestone again after its notification, and so its deduplication key, is pruned.
     const insertedRows = await context.runStatement(insertBadge, values);

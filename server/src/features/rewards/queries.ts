@@ -3,12 +3,12 @@ import { addDays } from '@kaurimi/core/rules/calendar';
 import { addMilliseconds, HOUR_MS } from '@kaurimi/core/rules/duration';
 
 import type { MemberContext } from '../../context/types';
-import { defineStatement } from '../../db/connection';
+import { defineWideSelect } from '../../db/connection';
 import { REQUEST_COLUMNS, type RequestRow } from '../requests/tables';
 
 const RECENT_REWARD_LIMIT = 20;
 
-const selectRecentRewards = defineStatement<RequestRow>(
+const selectRecentRewards = defineWideSelect<RequestRow>(
   'select_recent_rewards',
   `select ${REQUEST_COLUMNS} from requests where member_id = $1 and approved_on is not null
    order by approved_on desc, decided_at desc, sequence desc limit ${RECENT_REWARD_LIMIT}`,

@@ -11,8 +11,10 @@ import { MemberBalanceRow } from './MemberBalanceRow';
 
 export function FamilyBalancesCard() {
   const { t, formatCoinValue } = useLocale();
-  const { family, members } = useOverview();
-  const familyTotal = members.reduce((sum, member) => sum + calculateTotalCoins(member), 0);
+  const { family, members, goals } = useOverview();
+  // A parent's chip-in is cancelled if it leaves its goal, so it can never be cashed out.
+  const chipInCoins = goals.reduce((sum, goal) => sum + goal.chipInCoins, 0);
+  const owedCoins = members.reduce((sum, member) => sum + calculateTotalCoins(member), 0) - chipInCoins;
   const earners = members.filter((member) => !member.hasParentRights);
   const parents = members.filter((member) => member.hasParentRights);
   return (
@@ -23,10 +25,10 @@ export function FamilyBalancesCard() {
       <Row>
         <StatTile
           label={t('approvals.balances.owed')}
-          note={t('approvals.balances.owedNote', { count: familyTotal })}
+          note={t('approvals.balances.owedNote', { count: owedCoins })}
         >
-          <PulseOnChange value={familyTotal}>
-            <AppText variant="title">{formatCoinValue(familyTotal, family)}</AppText>
+          <PulseOnChange value={owedCoins}>
+            <AppText variant="title">{formatCoinValue(owedCoins, family)}</AppText>
           </PulseOnChange>
         </StatTile>
       </Row>
