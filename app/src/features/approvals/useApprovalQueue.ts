@@ -11,10 +11,11 @@ import { useRetainedRequests } from './useRetainedRequests';
 export function useApprovalQueue() {
   const { family, viewer, members, pendingRequests } = useOverview();
   const { requests, retainRequest, clearRetainedRequests } = useRetainedRequests(pendingRequests);
-  const items = useMemo(
-    () => buildQueueItems(requests, members, family.timeZone),
-    [requests, members, family.timeZone],
-  );
+  const items = useMemo(() => {
+    // The viewer's own requests come last, because they usually wait for another parent.
+    const orderedMembers = [...members.filter(({ id }) => id !== viewer.id), viewer];
+    return buildQueueItems(requests, orderedMembers, family.timeZone);
+  }, [requests, members, viewer, family.timeZone]);
 
   function canDecideFor(memberId: string): boolean {
     return canDecideRequest(members, viewer.id, memberId);

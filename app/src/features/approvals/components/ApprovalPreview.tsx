@@ -69,5 +69,5 @@ export function ApprovalPreview({ request, coins, savePercent }: ApprovalPreview
 }
 
 const useStyles = createStyleHook((palette) => ({
-  photo: { height: 220, borderRadius: corner.lg, backgroundColor: palette.inset },
+  photo: { height: 180, borderRadius: corner.lg, backgroundColor: palette.inset },
 }));

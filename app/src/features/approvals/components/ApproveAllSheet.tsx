@@ -1,14 +1,15 @@
 import type { ApprovalRequest } from '@kaurimi/core/api/requests';
+import { Fragment } from 'react';
 
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
-import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { CoinAmount } from '@/components/ui/CoinAmount';
 import { ListRow } from '@/components/ui/ListRow';
+import { Separator } from '@/components/ui/Separator';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
 
-import { getRequestDetail, getRequestTitle } from '../requestText';
+import { RequestSummary } from './RequestSummary';
 
 interface ApproveAllSheetProps {
   requests: ApprovalRequest[];
@@ -18,9 +19,8 @@ interface ApproveAllSheetProps {
 
 /** Totals the completions. Other requests are listed one by one, because their approval cannot be undone. */
 export function ApproveAllSheet({ requests, onConfirm, onClose }: ApproveAllSheetProps) {
-  const locale = useLocale();
-  const { t } = locale;
-  const { family, members } = useOverview();
+  const { t } = useLocale();
+  const { members } = useOverview();
   return (
     <ConfirmSheet
       title={t('approvals.batch.title')}
@@ -39,22 +39,18 @@ export function ApproveAllSheet({ requests, onConfirm, onClose }: ApproveAllShee
         const otherRequests = memberRequests.filter(({ type }) => type !== 'completion');
         const rewardTotal = completions.reduce((sum, { coins }) => sum + coins, 0);
         return (
-          <ListRow
-            key={member.id}
-            leading={<Avatar member={member} size={36} />}
-            title={member.name}
-            subtitle={rewardTotal > 0 ? t('approvals.batch.taskCount', { count: completions.length }) : ''}
-            trailing={rewardTotal > 0 && <CoinAmount coins={rewardTotal} isSigned />}
-          >
+          <Fragment key={member.id}>
+            <Separator />
+            <ListRow
+              leading={<Avatar member={member} size={48} />}
+              title={member.name}
+              subtitle={rewardTotal > 0 ? t('approvals.batch.taskCount', { count: completions.length }) : ''}
+              trailing={rewardTotal > 0 && <CoinAmount coins={rewardTotal} isSigned />}
+            />
             {otherRequests.map((request) => (
-              <AppText key={request.id} variant="caption" color="warning">
-                {t('approvals.batch.otherRequest', {
-                  title: getRequestTitle(request, t),
-                  detail: getRequestDetail(request, member.savePercent, family, locale),
-                })}
-              </AppText>
+              <RequestSummary key={request.id} request={request} savePercent={member.savePercent} />
             ))}
-          </ListRow>
+          </Fragment>
         );
       })}
     </ConfirmSheet>

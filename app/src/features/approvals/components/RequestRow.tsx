@@ -49,7 +49,7 @@ export const RequestRow = memo(function RequestRow({
             onPress={isDecidable ? () => onOpenSheet({ request, mode: 'approve' }) : undefined}
           />
         </View>
-        <Row gap="sm" wrap style={styles.actions}>
+        <Row gap="sm" wrap style={[styles.actions, canDecide && styles.buttonHeight]}>
           {isDecidable && (
             <>
               <Button
@@ -95,6 +95,7 @@ export const RequestRow = memo(function RequestRow({
 const styles = StyleSheet.create({
   card: { padding: space.md },
   summary: { flexGrow: 100, flexShrink: 1, flexBasis: 260 },
-  actions: { flexGrow: 1, flexShrink: 1, flexBasis: 260, minHeight: touchTarget.normal },
+  actions: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  buttonHeight: { minHeight: touchTarget.normal, alignContent: 'center' },
   approveButton: { flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
 import type { ApprovalRequest } from '@kaurimi/core/api/requests';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
@@ -29,6 +30,7 @@ export function RequestSummary({ request, savePercent, onPress }: RequestSummary
     <ListRow
       title={title}
       leading={<RequestPicture request={request} />}
+      trailing={!onPress && <View style={styles.chevronSpacer} />}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={onPress}
     >
@@ -42,3 +44,6 @@ export function RequestSummary({ request, savePercent, onPress }: RequestSummary
     </ListRow>
   );
 }
+
+// Keeps the line breaks, and so the row's height, when a decision removes ListRow's chevron.
+const styles = StyleSheet.create({ chevronSpacer: { width: 18 } });

@@ -1,4 +1,5 @@
 import type { Member } from '@kaurimi/core/api/members';
+import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
@@ -12,6 +13,9 @@ import { RankPill } from '@/features/achievements/components/RankPill';
 import { StreakPill } from '@/features/achievements/components/StreakPill';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily } from '@/lib/session/useOverview';
+
+/** A larger amount does not fit half of a phone's width. */
+const MAX_HALF_WIDTH_COINS = 99_999;
 
 export function MemberBalancesCard({ member }: { member: Member }) {
   const { t, formatCoinValue } = useLocale();
@@ -36,16 +40,21 @@ export function MemberBalancesCard({ member }: { member: Member }) {
         {balances
           .filter(({ bucket, coins }) => bucket !== 'goal' || coins > 0)
           .map(({ bucket, tone, coins }) => (
-            <StatTile
+            <Row
               key={bucket}
-              tone={tone}
-              label={t(`common.bucket.${bucket}`)}
-              note={formatCoinValue(coins, family)}
+              align="stretch"
+              style={coins > MAX_HALF_WIDTH_COINS ? styles.fullWidth : styles.halfWidth}
             >
-              <PulseOnChange value={coins}>
-                <CoinAmount coins={coins} variant="display" />
-              </PulseOnChange>
-            </StatTile>
+              <StatTile
+                tone={tone}
+                label={t(`common.bucket.${bucket}`)}
+                note={formatCoinValue(coins, family)}
+              >
+                <PulseOnChange value={coins}>
+                  <CoinAmount coins={coins} variant="title" />
+                </PulseOnChange>
+              </StatTile>
+            </Row>
           ))}
       </Row>
       {member.held > 0 && (
@@ -56,3 +65,8 @@ export function MemberBalancesCard({ member }: { member: Member }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  halfWidth: { flexGrow: 1, flexBasis: 130 },
+  fullWidth: { width: '100%' },
+});
