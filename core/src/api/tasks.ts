@@ -69,6 +69,8 @@ export const taskSchema = z.object({
   claimedBy: z.string().nullable(),
   /** The completion or proposal behind the status. */
   requestId: z.string().nullable(),
+  /** Present once done: the frozen reward, or the amount paid. Either can differ from `reward`. */
+  completionCoins: z.number().optional(),
   photoUrl: z.string().nullable(),
   rejectionReason: z.string().nullable(),
 });

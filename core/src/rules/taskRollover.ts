@@ -12,8 +12,14 @@ export interface RolloverContext {
   pauses: TaskPause[];
 }
 
+function hasOccurrenceEnded(task: Task, today: CalendarDate): boolean {
+  // On chosen weekdays, a daily occurrence can end days before the next one starts.
+  if (task.recurrence === 'daily') return today > task.occurrenceDate;
+  return task.nextOccurrenceDate !== null && today >= task.nextOccurrenceDate;
+}
+
 function advanceOccurrence(task: Task, { today, timeZone }: RolloverContext): Task {
-  if (task.nextOccurrenceDate === null || today < task.nextOccurrenceDate) return task;
+  if (!hasOccurrenceEnded(task, today)) return task;
   const due = task.dueAt === null ? null : getLocalDateTime(task.dueAt, timeZone);
   const schedule: Schedule = { ...task, startDate: due?.date ?? task.occurrenceDate };
   const occurrence = getUpcomingOccurrence(schedule, today);
@@ -28,6 +34,7 @@ function advanceOccurrence(task: Task, { today, timeZone }: RolloverContext): Ta
     nextOccurrenceDate: getNextOccurrence(schedule, occurrence)?.startDate ?? null,
     claimedBy: null,
     requestId: null,
+    completionCoins: undefined,
     photoUrl: null,
     rejectionReason: null,
   };

@@ -1,4 +1,4 @@
-import { getPhotoUrl, photoEndpoints, photoRefusals } from '@kaurimi/core/api/photos';
+import { getPhotoUrl, photoEndpoints } from '@kaurimi/core/api/photos';
 import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
 import { addMilliseconds, DAY_MS } from '@kaurimi/core/rules/duration';
 import type { FastifyRequest } from 'fastify';
@@ -8,21 +8,19 @@ import { requireFound } from '../../context/guards';
 import type { MemberContext } from '../../context/types';
 import { defineRawRoute } from '../../http/route';
 import type { Feature } from '../types';
-import { createPhotoTooLargeError, normalizePhoto } from './normalizePhoto';
+import { createPhotoTooLargeError, normalizePhoto, refuseUnreadablePhoto } from './normalizePhoto';
 import { deleteExpiredPhotos } from './photoRetention';
 
 // Longer than the 7 days for which an offline completion is still accepted.
 const UNATTACHED_PHOTO_LIFETIME_MS = 8 * DAY_MS;
 
 async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const file = await request.file();
-    if (file) return await file.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
-      throw createPhotoTooLargeError();
-  }
-  throw new RefusalError(photoRefusals.unreadable);
+  const part = await request.file({ throwFileSizeLimit: false }).catch(refuseUnreadablePhoto);
+  if (!part) refuseUnreadablePhoto();
+  const upload = await part.toBuffer().catch(refuseUnreadablePhoto);
+  // toBuffer's own size check misses a limit that falls on a chunk boundary.
+  if (part.file.truncated) throw createPhotoTooLargeError();
+  return upload;
 }
 
 async function storePhoto(context: MemberContext, id: string, jpeg: Buffer): Promise<void> {

@@ -21,7 +21,7 @@ export function createPhotoTooLargeError(): RefusalError {
   });
 }
 
-function refuseUnreadablePhoto(): never {
+export function refuseUnreadablePhoto(): never {
   throw new RefusalError(photoRefusals.unreadable);
 }
 

@@ -1,5 +1,6 @@
 import { RefusalError } from '@kaurimi/core/api/refusals';
 import { type NewTask, type TaskChanges, taskRefusals } from '@kaurimi/core/api/tasks';
+import { getUpcomingOccurrence, rotateTurnOrder, type Schedule } from '@kaurimi/core/rules/recurrence';
 import { getLocalDateTime } from '@kaurimi/core/rules/timeZone';
 import { v7 as createId } from 'uuid';
 
@@ -12,6 +13,11 @@ export function assertAssigneesExist(
   { assigneeId, rotationIds = [] }: TaskChanges,
 ): void {
   for (const memberId of assigneeId ? [assigneeId] : rotationIds) getMember(state, memberId);
+}
+
+/** `turnOrder` starts at the current occurrence, whereas the stored order starts at occurrence 0. */
+export function getStoredRotation(state: FamilyState, schedule: Schedule, turnOrder: string[]): string[] {
+  return rotateTurnOrder(turnOrder, -getUpcomingOccurrence(schedule, state.today).index);
 }
 
 /** Returns the assignee of each copy to create. */
@@ -29,6 +35,11 @@ export function createTasks(
 ): Promise<TaskRow[]> {
   assertAssigneesExist(context, input);
   const due = input.dueAt ? getLocalDateTime(input.dueAt, context.family.timeZone) : null;
+  const schedule: Schedule = {
+    recurrence: input.recurrence ?? 'none',
+    weekdays: input.recurrence === 'daily' ? (input.weekdays ?? []) : [],
+    startDate: due?.date ?? context.today,
+  };
   const rows = listAssigneeIds(context, input).map((assigneeId) => ({
     id: createId(),
     familyId: context.family.id,
@@ -36,10 +47,8 @@ export function createTasks(
     icon: input.icon ?? 'star',
     reward: input.reward,
     assigneeId,
-    rotationIds: input.rotationIds ?? [],
-    recurrence: input.recurrence ?? 'none',
-    weekdays: input.recurrence === 'daily' ? (input.weekdays ?? []) : [],
-    startDate: due?.date ?? context.today,
+    rotationIds: getStoredRotation(context, schedule, input.rotationIds ?? []),
+    ...schedule,
     dueTime: due?.time ?? null,
     checklist: input.checklist ?? [],
     photoRequired: input.photoRequired ?? false,

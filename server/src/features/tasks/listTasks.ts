@@ -1,5 +1,6 @@
 import type { Page } from '@kaurimi/core/api/fields';
 import type { Task, TaskStatus } from '@kaurimi/core/api/tasks';
+import { sql } from 'kysely';
 
 import type { MemberContext } from '../../context/types';
 import { buildPage, PAGE_QUERY_LIMIT, parseCursor } from '../../db/pagination';
@@ -9,19 +10,22 @@ import type { TaskRow } from './tables';
 
 function listArchivedTasks(context: MemberContext, beforeSequence: number): Promise<TaskRow[]> {
   const { viewer } = context;
-  return context.db
-    .selectFrom('tasks')
-    .selectAll()
-    .where('familyId', '=', context.family.id)
-    .where('sequence', '<', beforeSequence)
-    .where('deletedAt', 'is', null)
-    .where('completedAt', '<=', getArchiveCutoff(context))
-    .$if(!viewer.hasParentRights, (builder) =>
-      builder.where((eb) => eb.or([eb('assigneeId', 'is', null), eb('assigneeId', '=', viewer.id)])),
-    )
-    .orderBy('sequence', 'desc')
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
+  return (
+    context.db
+      .selectFrom('tasks')
+      .selectAll()
+      .where('familyId', '=', context.family.id)
+      .where('sequence', '<', beforeSequence)
+      .where('deletedAt', 'is', null)
+      .where('completedAt', '<=', getArchiveCutoff(context))
+      // Filtered before the limit, so that other members' tasks cannot fill the page.
+      .$if(!viewer.hasParentRights, (builder) =>
+        builder.where(sql`coalesce(rotation_ids[1], assignee_id, ${viewer.id})`, '=', viewer.id),
+      )
+      .orderBy('sequence', 'desc')
+      .limit(PAGE_QUERY_LIMIT)
+      .execute()
+  );
 }
 
 /** Statuses are derived, so current tasks are filtered in memory. Only archived tasks are paged in SQL. */

@@ -8,7 +8,7 @@ import {
 
 import { requireFound } from '../../context/guards';
 import type { FamilyContext, FamilyState } from '../../context/types';
-import { buildSelectList, defineStatement } from '../../db/connection';
+import { buildSelectList, defineWideSelect } from '../../db/connection';
 import type { RequestRow } from '../requests/tables';
 import type { TaskRow } from './tables';
 
@@ -18,6 +18,8 @@ const REQUEST_KEYS = [
   'type',
   'memberId',
   'status',
+  'coins',
+  'paidCoins',
   'photoId',
   'decidedAt',
   'decisionNote',
@@ -37,7 +39,7 @@ export interface OccurrenceState {
 }
 
 // An approved proposal only opened the task, so it is not a request of any occurrence.
-const selectOccurrenceRequests = defineStatement<OccurrenceRequest>(
+const selectOccurrenceRequests = defineWideSelect<OccurrenceRequest>(
   'select_occurrence_requests',
   `select latest.* from unnest($1::uuid[], $2::date[], $3::date[]) as occurrence(task_id, start_date, end_date)
    cross join lateral (

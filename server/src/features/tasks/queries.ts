@@ -2,15 +2,15 @@ import { addMilliseconds, DAY_MS } from '@kaurimi/core/rules/duration';
 
 import { requireFound } from '../../context/guards';
 import type { FamilyContext, FamilyWriteContext } from '../../context/types';
-import { defineStatement } from '../../db/connection';
+import { defineStatement, defineWideSelect } from '../../db/connection';
 import type { RequestRow } from '../requests/tables';
 import { TASK_COLUMNS, type TaskRow } from './tables';
 
-const selectTask = defineStatement<TaskRow>(
+const selectTask = defineWideSelect<TaskRow>(
   'select_task',
   `select ${TASK_COLUMNS} from tasks where id = $1 and deleted_at is null`,
 );
-const selectCurrentTasks = defineStatement<TaskRow>(
+const selectCurrentTasks = defineWideSelect<TaskRow>(
   'select_current_tasks',
   `select ${TASK_COLUMNS} from tasks
    where family_id = $1 and deleted_at is null and coalesce(completed_at, deleted_at, 'infinity') > $2`,

@@ -48,6 +48,7 @@ function serializeOccurrence(context: MemberContext, state: OccurrenceState): Ta
     nextOccurrenceDate: getNextOccurrence(task, occurrence)?.startDate ?? null,
     claimedBy: state.request && isOccurrenceCompleted(state) ? state.request.memberId : state.claimedBy,
     requestId: request?.id ?? null,
+    completionCoins: isOccurrenceCompleted(state) ? (request?.paidCoins ?? request?.coins) : undefined,
     photoUrl: request ? getRequestPhotoUrl(context, request) : null,
     rejectionReason: request?.status === 'rejected' ? request.decisionNote : null,
   };

@@ -2,11 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { RefusalError } from '@kaurimi/core/api/refusals';
 import { type TaskChanges, taskRefusals } from '@kaurimi/core/api/tasks';
-import { getOccurrence, getUpcomingOccurrence, rotateTurnOrder } from '@kaurimi/core/rules/recurrence';
+import { getOccurrence } from '@kaurimi/core/rules/recurrence';
 import { getLocalDateTime } from '@kaurimi/core/rules/timeZone';
 
 import type { MemberContext, MemberWriteContext } from '../../context/types';
-import { assertAssigneesExist } from './createTasks';
+import { assertAssigneesExist, getStoredRotation } from './createTasks';
 import {
   isOccurrenceCompleted,
   listRotationOrder,
@@ -53,9 +53,7 @@ function resolveAssignment(
       rotationIds: [],
     };
   }
-  // `turnOrder` starts at the current occurrence, whereas the stored order starts at occurrence 0.
-  const { index } = getUpcomingOccurrence(schedule, context.today);
-  return { assigneeId: null, rotationIds: rotateTurnOrder(turnOrder, -index) };
+  return { assigneeId: null, rotationIds: getStoredRotation(context, schedule, turnOrder) };
 }
 
 /** Moves the current claim and completion to the new schedule's occurrence, so an edit never re-opens paid work. */
@@ -68,18 +66,22 @@ async function carryOverOccurrence(
   if (occurrence === null) return { completedAt: null };
   let state = await loadOccurrenceState(context, task, context.today);
   if (previous.request && isOccurrenceCompleted(previous) && !isOccurrenceCompleted(state)) {
+    const wasDoneInAdvance =
+      previous.task.recurrence !== 'none' && previous.occurrence.startDate > context.today;
     await context.db
       .updateTable('requests')
       .set({ occurrenceDate: occurrence.startDate })
       .where('id', '=', previous.request.id)
       // Work from before the new period, such as Monday's on a weekly task made daily, stays where it is.
-      .$if(task.recurrence !== 'none', (builder) => builder.where('workDate', '>=', occurrence.startDate))
+      .$if(task.recurrence !== 'none' && !wasDoneInAdvance, (builder) =>
+        builder.where('workDate', '>=', occurrence.startDate),
+      )
       .execute();
     state = await loadOccurrenceState(context, task, context.today);
   }
   const isFinished = task.recurrence === 'none' && state.request?.status === 'approved';
   return {
-    claimedBy: previous.claimedBy,
+    claimedBy: state.assigneeId === previous.assigneeId ? previous.claimedBy : null,
     claimedOccurrenceDate: occurrence.startDate,
     completedAt: isFinished ? state.request?.decidedAt : null,
   };
