@@ -41,7 +41,7 @@ function getActionChanges(task: Task, action: QueuedAction, context: LocalTaskCo
   if (getUnsyncedInput(action, requestEndpoints.cancel)?.params.id === task.requestId) {
     if (task.status === 'proposed') return { requestId: null };
     return task.status === 'done'
-      ? { status: 'open', claimedBy: null, requestId: null, photoUrl: null }
+      ? { status: 'open', claimedBy: null, requestId: null, completionCoins: undefined, photoUrl: null }
       : null;
   }
   if (action.input.params?.id !== task.id) return null;

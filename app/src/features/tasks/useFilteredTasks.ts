@@ -25,7 +25,11 @@ export function useFilteredTasks(filter: TaskFilter) {
   const matchingTasks = useMatchingTasks(allTasks, today, FILTER_PREDICATES[filter]);
   const currentTasks = useStableTaskList(allTasks, matchingTasks, `${today}:${filter}`);
   const includesArchive = filter === 'approved';
-  const archiveQuery = usePagedApiQuery(taskEndpoints.list, { query: { status: 'approved' } });
+  const archiveQuery = usePagedApiQuery(
+    taskEndpoints.list,
+    { query: { status: 'approved' } },
+    { enabled: includesArchive },
+  );
   if (!includesArchive) return { today, tasks: currentTasks, archiveQuery: null };
 
   const currentIds = new Set(allTasks.map(({ id }) => id));

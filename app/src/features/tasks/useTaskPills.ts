@@ -26,7 +26,8 @@ function getStatusPill(task: LocalTask, viewerId: string, { t, formatDate }: Loc
     case 'approved':
       return { icon: 'checkmark-circle', tone: 'good', label: t('tasks.status.approved') };
     case 'rejected':
-      return { icon: 'refresh', tone: 'warning', label: t('tasks.status.rejected') };
+      // RejectionNotice shows this status, with the reason.
+      return null;
     case 'proposed':
       return { icon: 'bulb', tone: 'warning', label: t('tasks.status.proposed') };
     case 'paused':

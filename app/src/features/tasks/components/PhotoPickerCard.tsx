@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/layout/Row';
@@ -12,7 +11,7 @@ import { useLocale } from '@/lib/i18n/useLocale';
 import { pickLibraryPhoto } from '@/lib/photos/preparePhoto';
 import type { LocalPhoto } from '@/lib/photos/types';
 
-import { CameraSheet } from './CameraSheet';
+import { CameraButton } from './CameraButton';
 import { usePhotoStyles } from './photoStyles';
 
 interface PhotoPickerCardProps {
@@ -25,16 +24,10 @@ interface PhotoPickerCardProps {
 export function PhotoPickerCard({ photo, isRequired, isUploading, onChange }: PhotoPickerCardProps) {
   const photoStyles = usePhotoStyles();
   const { t } = useLocale();
-  const [isCameraOpen, setIsCameraOpen] = useState(false);
   const libraryPick = useMutation({
     mutationFn: () => pickLibraryPhoto(),
     onSuccess: (pickedPhoto) => pickedPhoto && onChange(pickedPhoto),
   });
-
-  function acceptCapture(capturedPhoto: LocalPhoto): void {
-    setIsCameraOpen(false);
-    onChange(capturedPhoto);
-  }
 
   if (photo) {
     const removeButton = (
@@ -59,21 +52,22 @@ export function PhotoPickerCard({ photo, isRequired, isUploading, onChange }: Ph
     );
   }
 
-  const buttonProps = { variant: 'outline', isLarge: true, style: styles.button } as const;
   return (
     <Card
       title={t('tasks.photo.title')}
       description={t(isRequired ? 'tasks.photo.required' : 'tasks.photo.optional')}
     >
       <Row gap="sm" wrap>
-        <Button
-          {...buttonProps}
-          icon="camera"
+        <CameraButton
+          variant="outline"
           label={t('tasks.photo.camera')}
-          onPress={() => setIsCameraOpen(true)}
+          onCapture={onChange}
+          style={styles.button}
         />
         <Button
-          {...buttonProps}
+          variant="outline"
+          isLarge
+          style={styles.button}
           icon="images"
           label={t('tasks.photo.library')}
           onPress={() => libraryPick.mutate()}
@@ -81,7 +75,6 @@ export function PhotoPickerCard({ photo, isRequired, isUploading, onChange }: Ph
         />
       </Row>
       {libraryPick.isError && <Notice tone="danger" message={t('tasks.photo.unreadable')} />}
-      {isCameraOpen && <CameraSheet onCapture={acceptCapture} onClose={() => setIsCameraOpen(false)} />}
     </Card>
   );
 }

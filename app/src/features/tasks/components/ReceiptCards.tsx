@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { CoinAmount } from '@/components/ui/CoinAmount';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import { Separator } from '@/components/ui/Separator';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily } from '@/lib/session/useOverview';
@@ -31,6 +32,8 @@ export function ReceiptCards({ receipt }: { receipt: EndpointResponse<typeof req
       />
     );
   }
+  const rewardRows = transactions.filter(({ causeType }) => causeType === 'completion');
+  const goalRow = transactions.find(({ bucket }) => bucket === 'goal');
   return (
     <>
       <Card>
@@ -55,13 +58,19 @@ export function ReceiptCards({ receipt }: { receipt: EndpointResponse<typeof req
           {formatRounding(paidCoins, savePercent, locale)}
         </AppText>
         <Separator />
-        {transactions.map((transaction) => (
+        {rewardRows.map((transaction) => (
           <DetailRow
             key={transaction.id}
             label={t(`common.bucket.${transaction.bucket}`)}
             value={<CoinAmount coins={transaction.coins} variant="heading" isSigned />}
           />
         ))}
+        {goalRow && (
+          <Notice
+            icon="star"
+            message={t('tasks.receipt.movedToGoal', { count: goalRow.coins, title: goalRow.note })}
+          />
+        )}
       </Card>
       {request.photoUrl && <SubmittedPhotoCard url={request.photoUrl} />}
     </>

@@ -1,7 +1,6 @@
 import type { Task } from '@kaurimi/core/api/tasks';
 
 import { ActionButtons } from '@/components/layout/ActionButtons';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -9,6 +8,7 @@ import { getErrorMessage, UnreachableError } from '@/lib/api/errors';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import type { TaskSubmission } from '../useTaskSubmission';
+import { CameraButton } from './CameraButton';
 
 /** The footer of a task that the viewer can complete. */
 export function SubmissionActions({ task, submission }: { task: Task; submission: TaskSubmission }) {
@@ -43,14 +43,12 @@ export function SubmissionActions({ task, submission }: { task: Task; submission
     );
   }
 
-  const isPhotoMissing = task.photoRequired && photo === null;
+  if (task.photoRequired && photo === null) {
+    return <CameraButton label={t('tasks.camera.title')} onCapture={submission.changePhoto} />;
+  }
+
   return (
     <>
-      {isPhotoMissing && (
-        <AppText variant="caption" color="secondary" align="center">
-          {t('tasks.photo.addFirst')}
-        </AppText>
-      )}
       {upload.isPending && (
         <ProgressBar label={t('tasks.photo.uploading')} value={uploadPercent} target={100} height={10} />
       )}
@@ -60,7 +58,6 @@ export function SubmissionActions({ task, submission }: { task: Task; submission
           icon: 'checkmark-sharp',
           onPress: submission.submitTask,
           isLoading: upload.isPending,
-          isDisabled: isPhotoMissing,
         }}
       />
     </>

@@ -25,15 +25,14 @@ export function TaskDetailsCard({ task, today }: { task: LocalTask; today: Calen
   // undefined for a sibling's task, since an earner does not see another member's save percentage.
   const owner = members.find(({ id }) => id === ownerId);
   const nextAssignee = useProfile(task.rotationIds[1] ?? null);
+  const coins = task.completionCoins ?? task.reward;
   const receiptId = task.status === 'approved' ? task.requestId : null;
   return (
     <Card>
-      <TaskHeading title={task.title} icon={task.icon} coins={task.reward} />
+      <TaskHeading title={task.title} icon={task.icon} coins={coins} />
       <TaskStatusRow task={task} today={today} />
       <RejectionNotice task={task} />
-      {owner && task.status !== 'approved' && (
-        <SplitTiles coins={task.reward} savePercent={owner.savePercent} />
-      )}
+      {owner && task.status !== 'approved' && <SplitTiles coins={coins} savePercent={owner.savePercent} />}
       {ownerId !== viewer.id && (
         <DetailRow label={t('tasks.detail.owner')} value={<TaskOwner memberId={ownerId} />} />
       )}

@@ -1,8 +1,7 @@
 import type { Task } from '@kaurimi/core/api/tasks';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
-import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
 import { CoinAmount } from '@/components/ui/CoinAmount';
 import { EmojiTile } from '@/components/ui/EmojiTile';
@@ -24,11 +23,15 @@ export function TaskSummary({ task }: { task: Task }) {
   const navigation = useAppNavigation();
   const ownerId = getTaskOwnerId(task);
   const ownerName = useProfile(ownerId)?.name;
-  const splitText = isAvailableTo(task, viewer.id)
-    ? formatSplit(task.reward, viewer.savePercent, locale)
-    : null;
+  const coins = task.completionCoins ?? task.reward;
+  const isViewerTask = isAvailableTo(task, viewer.id);
+  // Once approved, the percentage that applied is on the receipt and may not be the current one.
+  const splitText =
+    task.status === 'approved'
+      ? locale.t('tasks.receipt.open')
+      : formatSplit(coins, viewer.savePercent, locale);
   const recurrenceText = task.recurrence === 'none' ? null : formatRecurrence(task, locale);
-  const rewardText = locale.t('common.coins', { count: task.reward });
+  const rewardText = locale.t('common.coins', { count: coins });
 
   function openTask(): void {
     const isEditable = viewer.hasParentRights && task.recurrence !== 'none';
@@ -41,22 +44,24 @@ export function TaskSummary({ task }: { task: Task }) {
 
   return (
     <Touchable
-      label={[task.title, rewardText, recurrenceText, splitText ?? ownerName].filter(Boolean).join(', ')}
+      label={[task.title, rewardText, recurrenceText, isViewerTask ? splitText : ownerName]
+        .filter(Boolean)
+        .join(', ')}
       onPress={openTask}
       style={styles.summary}
     >
       <EmojiTile icon={task.icon} size={60} />
       <Column gap="xxs" grow>
         <AppText variant="bodyStrong">{task.title}</AppText>
-        <Row wrap style={styles.rewardRow}>
-          <CoinAmount coins={task.reward} />
+        <View style={styles.rewardRow}>
+          <CoinAmount coins={coins} />
           {recurrenceText && (
             <AppText variant="caption" color="secondary">
               {recurrenceText}
             </AppText>
           )}
-        </Row>
-        {splitText ? (
+        </View>
+        {isViewerTask ? (
           <AppText variant="caption" color="secondary">
             {splitText}
           </AppText>
@@ -64,12 +69,12 @@ export function TaskSummary({ task }: { task: Task }) {
           <TaskOwner memberId={ownerId} />
         )}
       </Column>
-      {splitText === null && <Icon name="chevron-forward" color="muted" size={18} />}
+      {!isViewerTask && <Icon name="chevron-forward" color="muted" size={18} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  rewardRow: { columnGap: space.sm, rowGap: 0 },
+  rewardRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });

@@ -1,11 +1,13 @@
 import type { ApprovalRequest } from '@kaurimi/core/api/requests';
 import { type RewardSplit, splitReward } from '@kaurimi/core/rules/split';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
+import { Card } from '@/components/ui/Card';
 import { CardHeading } from '@/components/ui/CardHeading';
 import { IconButton } from '@/components/ui/IconButton';
+import { space } from '@/design/metrics';
 import { PraiseNotice } from '@/features/tasks/components/PraiseNotice';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -37,30 +39,34 @@ export function RewardCelebration({ rewards, onDismiss }: RewardCelebrationProps
   const split = sumSplits(rewards);
   const onlyReward = rewards.length === 1 ? rewards[0] : undefined;
   return (
-    <ScrollView tabIndex={0} nestedScrollEnabled style={{ maxHeight }}>
-      <Column role="region" aria-label={t('today.celebration.label')} aria-live="polite" gap="sm">
-        <CardHeading
-          title={t('today.celebration.title', { count: split.spendable + split.savings })}
-          description={onlyReward?.title ?? t('today.celebration.taskCount', { taskCount: rewards.length })}
-          trailing={
-            <Row gap="xxs">
-              {onlyReward && (
-                <IconButton
-                  icon="receipt-outline"
-                  color="accent"
-                  label={t('tasks.receipt.open')}
-                  onPress={() => navigation.navigate('Receipt', { requestId: onlyReward.id })}
-                />
-              )}
-              <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
-            </Row>
-          }
-        />
-        <RewardJars key={rewards[0]?.decidedAt} split={split} />
-        {rewards.map((reward) => (
-          <PraiseNotice key={reward.id} reward={reward} />
-        ))}
-      </Column>
-    </ScrollView>
+    <Card tone="warning" style={styles.card}>
+      <ScrollView tabIndex={0} nestedScrollEnabled style={{ maxHeight }}>
+        <Column role="region" aria-label={t('today.celebration.label')} aria-live="polite" gap="sm">
+          <CardHeading
+            title={t('today.celebration.title', { count: split.spendable + split.savings })}
+            description={onlyReward?.title ?? t('today.celebration.taskCount', { taskCount: rewards.length })}
+            trailing={
+              <Row gap="xxs">
+                {onlyReward && (
+                  <IconButton
+                    icon="receipt-outline"
+                    color="accent"
+                    label={t('tasks.receipt.open')}
+                    onPress={() => navigation.navigate('Receipt', { requestId: onlyReward.id })}
+                  />
+                )}
+                <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
+              </Row>
+            }
+          />
+          <RewardJars key={rewards[0]?.decidedAt} split={split} />
+          {rewards.map((reward) => (
+            <PraiseNotice key={reward.id} reward={reward} />
+          ))}
+        </Column>
+      </ScrollView>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { padding: space.md } });
