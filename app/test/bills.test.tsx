@@ -114,6 +114,14 @@ test('saving without a payer asks for one', async () => {
   expect(await screen.findByText('Choose at least 1.')).toBeOnTheScreen();
 });
 
+test('the footer asks for a payer until one is chosen', async () => {
+  await openBillForm();
+  await pressControl('Save');
+  await screen.findByText('Choose who pays this bill.');
+  await pressControl('Mia', 'checkbox');
+  await waitFor(() => expect(screen.queryByText('Choose who pays this bill.')).toBeNull());
+});
+
 test('weights of 70 and 30 preview 90 coins as 63 and 27', async () => {
   await fillWeightedBill();
   expect(screen.getByLabelText('63 coins')).toBeOnTheScreen();
@@ -136,4 +144,10 @@ test('the form of a partly paid one-time bill has no total field', async () => {
   await renderApp(backend, backend.parent, { path: `bill-form?billId=${bills[0].id}` });
   await screen.findByText(/Someone has already paid/);
   expect(screen.queryByLabelText('Total in coins')).toBeNull();
+});
+
+test("the default title is in the member's language, not the device's", async () => {
+  backend.parent.language = 'fr';
+  await openBillForm();
+  expect(await screen.findByLabelText('Titre')).toHaveDisplayValue('Loyer');
 });

@@ -238,6 +238,12 @@ describe('a one-time bill with one of two shares paid', () => {
   });
 });
 
+test("removing a member drops their share and leaves the other's amount unchanged", async () => {
+  await createBill(parent, [child, sibling], { total: 20 });
+  await parent.delete(`/members/${sibling.id}`);
+  expect(await listBills()).toMatchObject([{ shares: [{ memberId: child.id, amount: 10 }] }]);
+});
+
 describe('a holiday fund', () => {
   test('collects the payments of every payer and period', async () => {
     const bill = await createBill(parent, [child, sibling], { kind: 'holiday_fund', recurrence: 'daily' });

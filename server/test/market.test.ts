@@ -165,3 +165,9 @@ describe.each([
     expect(await getStock()).toBeNull();
   });
 });
+
+test('removing a member returns the stock that their pending purchase reserved', async () => {
+  await buyMarketItem(child, item);
+  await parent.delete(`/members/${child.id}`);
+  expect((await parent.get('/market/items')).items).toMatchObject([{ stock: 2 }]);
+});

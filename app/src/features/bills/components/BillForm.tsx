@@ -26,11 +26,19 @@ export function BillForm({ bill }: { bill?: Bill }) {
     value,
     label: t(`bills.recurrence.${value}`),
   }));
+  // The payer chips can be scrolled out of view, and unlike a text input they take no focus on an error.
+  const needsPayer = form.formState.errors.payers !== undefined && form.getValues('payers').length === 0;
+  const footer = (
+    <>
+      {needsPayer && <Notice tone="warning" message={t('bills.form.payerRequired')} />}
+      <SaveFooter mutation={submission} onPress={submitForm} />
+    </>
+  );
   return (
     <ScreenFrame
       title={t(bill ? 'bills.form.editTitle' : 'bills.form.createTitle')}
       subtitle={bill && t(`bills.recurrence.${bill.recurrence}`)}
-      footer={<SaveFooter mutation={submission} onPress={submitForm} />}
+      footer={footer}
     >
       <Card>
         {!bill && <BillKindChoice form={form} />}

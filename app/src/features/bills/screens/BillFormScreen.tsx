@@ -11,14 +11,15 @@ import type { ScreenProps } from '@/navigation/types';
 import { BillForm } from '../components/BillForm';
 
 export function BillFormScreen({ route }: ScreenProps<'BillForm'>) {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { hasParentRights } = useViewer();
   const billId = route.params?.billId;
   const billsQuery = useApiQuery(billEndpoints.list, {}, { enabled: billId !== undefined });
   const title = t('navigation.links.Bills');
 
   if (!hasParentRights) return <UnavailableFrame title={title} />;
-  if (billId === undefined) return <BillForm />;
+  // The default title is translated, and on a cold start the member's language can load after this screen.
+  if (billId === undefined) return <BillForm key={language} />;
   if (!billsQuery.data) {
     return (
       <ScreenFrame title={title}>
