@@ -9,3 +9,8 @@ export function findGoalPart<Part extends { memberId: string }>(
 ): Part | undefined {
   return goal.parts.find((part) => part.memberId === memberId);
 }
+
+/** Only the owner or a parent may edit or close a goal. */
+export function canManageGoal(goal: { memberId: string }, member: { id: string; hasParentRights: boolean }): boolean {
+  return member.id === goal.memberId || member.hasParentRights;
+}

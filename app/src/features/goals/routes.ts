@@ -1,5 +1,8 @@
 import type { ScreenMap } from '@/navigation/types';
 
+import { GoalFormScreen } from './screens/GoalFormScreen';
+import { GoalScreen } from './screens/GoalScreen';
+
 declare module '@/navigation/types' {
   interface StackParams {
     /** `goalId` edits a goal. `memberId` preselects the owner of a new one. */
@@ -7,4 +10,4 @@ declare module '@/navigation/types' {
   }
 }
 
-export const goalsScreens: ScreenMap = {};
+export const goalsScreens: ScreenMap = { Goal: GoalScreen, GoalForm: GoalFormScreen };

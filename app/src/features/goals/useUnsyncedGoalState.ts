@@ -3,7 +3,7 @@ import { goalEndpoints } from '@kaurimi/core/api/goals';
 import type { QueuedAction } from '@/lib/queue/actionQueue';
 import { getUnsyncedInput, useQueuedActions } from '@/lib/queue/useActionQueue';
 
-const { create, update, deposit, withdraw, close, leave, redeem } = goalEndpoints;
+const { create, update, deposit, withdraw, close, leave, redeem, setStarred } = goalEndpoints;
 
 function sumQueuedCoins(
   actions: QueuedAction[],
@@ -26,6 +26,8 @@ export function useUnsyncedGoalState(goalId: string) {
     const isCreating = actions.some((action) => getUnsyncedInput(action, create)?.body.id === goalId);
     const isClosing = isQueued(close) || isQueued(leave);
     const isRedeeming = isQueued(redeem);
+    const isEditing =
+ isQueued(update) || actions.some((action) => getUnsyncedInput(action, setStarred)?.body.goalId === goalId);
     return {
       /** Deposits minus withdrawals. */
       coinChange: depositedCoins - withdrawnCoins,
@@ -33,7 +35,7 @@ export function useUnsyncedGoalState(goalId: string) {
       isClosing,
       isRedeeming,
       hasChanges:
-        isCreating || isClosing || isRedeeming || isQueued(update) || depositedCoins + withdrawnCoins > 0,
+        isCreating || isClosing || isRedeeming || isEditing || depositedCoins + withdrawnCoins > 0,
     };
   });
 }

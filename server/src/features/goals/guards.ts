@@ -1,6 +1,6 @@
 import { goalRefusals } from '@kaurimi/core/api/goals';
 import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
-import { findGoalPart } from '@kaurimi/core/rules/goals';
+import { canManageGoal, findGoalPart } from '@kaurimi/core/rules/goals';
 
 import { getMember, getVisibleMember, requireFound } from '../../context/guards';
 import type { MemberContext } from '../../context/types';
@@ -32,7 +32,7 @@ export async function getMutableGoal(context: MemberContext, goalId: string): Pr
 }
 
 export function assertOwnerOrParent({ viewer }: MemberContext, goal: GoalRow): void {
-  if (viewer.id !== goal.memberId && !viewer.hasParentRights)
+  if (!canManageGoal(goal, viewer))
     throw new RefusalError(goalRefusals.ownerRequired);
 }
 

@@ -15,6 +15,7 @@ import { setGoalOrder, setStarredGoal } from './preferences';
 import { listVisibleGoals } from './queries';
 import { markCelebrated, refreshGoal } from './reachedState';
 import { requestRedemption } from './requestRedemption';
+import { getSavingPace } from './savingPace';
 import { serializeGoal } from './serializeGoal';
 import { leaveGoal } from './sharing';
 import type { GoalRow } from './tables';
@@ -84,6 +85,11 @@ export const goalsFeature: Feature = {
     defineRoute(goalEndpoints.markCelebrated, async (context, { params }) =>
       markCelebrated(context, await getVisibleGoal(context, params.id)),
     ),
+
+    defineRoute(goalEndpoints.getPace, async (context, { params, query }) => {
+      const goal = await getVisibleGoal(context, params.id);
+      return getSavingPace(context, goal, getSaver(context, goal, query.memberId));
+    }),
 
     defineRoute(goalEndpoints.setStarred, (context, { params, body }) =>
       setStarredGoal(context, getVisibleMember(context, params.id), body.goalId),

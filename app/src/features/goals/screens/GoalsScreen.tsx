@@ -1,7 +1,71 @@
-import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { useState } from 'react';
+
+import { ActionButtons } from '@/components/layout/ActionButtons';
+import { ListFrame } from '@/components/layout/ListFrame';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { SavingsSummaryCard } from '@/features/savings/components/SavingsSummaryCard';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useOverview } from '@/lib/session/useOverview';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { GoalCard } from '../components/GoalCard';
+import { GoalCelebration } from '../components/GoalCelebration';
+import { GoalOrderSheet } from '../components/GoalOrderSheet';
+import { MemberFilter } from '../components/MemberFilter';
+import { TrophyShelf } from '../components/TrophyShelf';
+import { useOrderedGoals } from '../useGoals';
 
 export function GoalsScreen() {
   const { t } = useLocale();
-  return <ScreenFrame title={t('navigation.tabs.Goals')} />;
+  const navigation = useAppNavigation();
+  const { viewer, members } = useOverview();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [isReordering, setIsReordering] = useState(false);
+  const saver = viewer.hasParentRights ? members.find(({ id }) => id === selectedId) : viewer;
+  const goals = useOrderedGoals(saver?.id ?? null);
+  const canReorder = saver !== undefined && goals.length > 1;
+
+  return (
+    <ListFrame
+      title={t('navigation.tabs.Goals')}
+      subtitle={t(viewer.hasParentRights ? 'goals.list.parentSubtitle' : 'goals.list.subtitle')}
+      headerActions={
+        canReorder && (
+          <IconButton icon="swap-vertical" label={t('goals.order.title')} onPress={() => setIsReordering(true)} />
+        )
+      }
+      items={goals}
+      getItemKey={(goal) => goal.id}
+      renderItem={({ item }) => <GoalCard goal={item} saver={saver} />}
+      emptyState={
+        <Card>
+          <EmptyState
+            icon="flag"
+            title={t('goals.list.emptyTitle')}
+            message={t(viewer.hasParentRights ? 'goals.list.parentEmptyMessage' : 'goals.list.emptyMessage')}
+          />
+        </Card>
+      }
+      afterItems={<TrophyShelf memberId={saver?.id} />}
+      footer={
+        <ActionButtons
+          primary={{
+            label: t('goals.form.createTitle'),
+            icon: 'add',
+            variant: goals.length === 0 ? 'solid' : 'outline',
+            onPress: () => navigation.navigate('GoalForm', saver && { memberId: saver.id }),
+          }}
+        />
+      }
+    >
+      {viewer.hasParentRights && <MemberFilter value={saver?.id ?? null} onChange={setSelectedId} />}
+      {saver && <SavingsSummaryCard memberId={saver.id} />}
+      {saver && isReordering && (
+        <GoalOrderSheet goals={goals} memberId={saver.id} onClose={() => setIsReordering(false)} />
+      )}
+      <GoalCelebration goals={goals} />
+    </ListFrame>
+  );
 }

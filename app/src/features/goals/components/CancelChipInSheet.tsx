@@ -1,0 +1,33 @@
+import { type Goal, goalEndpoints } from '@kaurimi/core/api/goals';
+import { useMutation } from '@tanstack/react-query';
+
+import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { useServerCall } from '@/features/auth/useServerCall';
+import { useLocale } from '@/lib/i18n/useLocale';
+
+import { MovePreview } from './MovePreview';
+
+export function CancelChipInSheet({ goal, onClose }: { goal: Goal; onClose(): void }) {
+  const { t } = useLocale();
+  const callServer = useServerCall();
+  const cancellation = useMutation({
+    mutationFn: () => callServer(goalEndpoints.cancelChipIn, { params: { id: goal.id } }),
+    onSuccess: onClose,
+  });
+  return (
+    <ConfirmSheet
+      title={t('goals.chipIn.cancelTitle')}
+      message={t('goals.chipIn.cancelMessage')}
+      confirm={{
+        label: t('goals.chipIn.cancelConfirm'),
+        variant: 'danger',
+        onPress: cancellation.mutate,
+        isLoading: cancellation.isPending,
+      }}
+      error={cancellation.error}
+      onClose={onClose}
+    >
+      <MovePreview goal={goal} coins={-goal.chipInCoins} />
+    </ConfirmSheet>
+  );
+}

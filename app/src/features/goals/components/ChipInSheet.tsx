@@ -1,0 +1,59 @@
+import { type Goal, goalEndpoints } from '@kaurimi/core/api/goals';
+import { listQuickAmounts } from '@kaurimi/core/rules/goalDeposit';
+import { countMissingCoins } from '@kaurimi/core/rules/goals';
+import { useMutation } from '@tanstack/react-query';
+
+import { ActionButtons } from '@/components/layout/ActionButtons';
+import { Sheet } from '@/components/layout/Sheet';
+import { useServerCall } from '@/features/auth/useServerCall';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { useFamily } from '@/lib/session/useOverview';
+
+import { useCoinAmountForm } from '../useCoinAmountForm';
+import { AmountFields } from './AmountFields';
+import { MovePreview } from './MovePreview';
+
+interface ChipInSheetProps {
+  goal: Goal;
+  onClose(): void;
+}
+
+function ChipInForm({ goal, onClose }: ChipInSheetProps) {
+  const { t, formatCoinValue } = useLocale();
+  const family = useFamily();
+  const callServer = useServerCall();
+  const missingCoins = countMissingCoins(goal);
+  const form = useCoinAmountForm({
+    maxCoins: missingCoins,
+    maxMessage: t('goals.refusals.overTarget', { count: missingCoins }),
+  });
+  const chipIn = useMutation({
+    mutationFn: (coins: number) => callServer(goalEndpoints.chipIn, { params: { id: goal.id }, body: { coins } }),
+    onSuccess: onClose,
+  });
+  const confirmLabel = t('goals.chipIn.confirm', { count: form.coins, value: formatCoinValue(form.coins, family) });
+  return (
+    <>
+      <MovePreview goal={goal} coins={form.coins} />
+      <AmountFields form={form} amounts={listQuickAmounts(Infinity, missingCoins)} />
+      <ActionButtons
+        primary={{
+          label: form.coins > 0 ? confirmLabel : t('goals.chipIn.title'),
+          onPress: form.handleSubmit(({ coins }) => chipIn.mutate(coins)),
+          isLoading: chipIn.isPending,
+          isDisabled: chipIn.isSuccess,
+        }}
+        error={chipIn.error}
+      />
+    </>
+  );
+}
+
+export function ChipInSheet(props: ChipInSheetProps) {
+  const { t } = useLocale();
+  return (
+    <Sheet title={t('goals.chipIn.title')} description={t('goals.chipIn.explanation')} onClose={props.onClose}>
+      <ChipInForm {...props} />
+    </Sheet>
+  );
+}
