@@ -32,9 +32,13 @@ export interface Inflow {
   interestCoins: number;
 }
 
-export type GoalForecast = ({ type: 'date'; date: CalendarDate } & Inflow) | { type: 'noPace' | 'beyondHorizon' };
+export type GoalForecast =
+  ({ type: 'date'; date: CalendarDate } & Inflow) | { type: 'noPace' | 'beyondHorizon' };
 
-function listDayOffsets(today: CalendarDate, getNextDate: (afterDate: CalendarDate) => CalendarDate): number[] {
+function listDayOffsets(
+  today: CalendarDate,
+  getNextDate: (afterDate: CalendarDate) => CalendarDate,
+): number[] {
   const lastDate = addDays(today, FORECAST_HORIZON_DAYS);
   const dayOffsets: number[] = [];
   for (let date = getNextDate(today); date <= lastDate; date = getNextDate(date)) {
@@ -86,7 +90,8 @@ function simulateSaving(plan: SavingPlan, missingCoins: number, maxDayCount: num
   const inflow: Inflow = { paceCoins: 0, allowanceCoins: 0, interestCoins: 0 };
   let dayCount = 0;
   while (dayCount < maxDayCount && sumInflow(inflow) < missingCoins) {
-    const goalBalance = saver.goalBalance + countCoinsAtPace(plan.ownWeeklyCoins, dayCount) + inflow.allowanceCoins;
+    const goalBalance =
+      saver.goalBalance + countCoinsAtPace(plan.ownWeeklyCoins, dayCount) + inflow.allowanceCoins;
     const interestBalance = saver.savings + inflow.interestCoins + (saver.interestOnGoals ? goalBalance : 0);
     dayCount += 1;
     if (plan.interestDayOffsets.has(dayCount)) {
@@ -105,7 +110,8 @@ export function addWeeklyCoins(plan: SavingPlan, extraWeeklyCoins: number): Savi
 /** Interest is paid to savings, so a forecast with `interestCoins` assumes that the saver adds them to the goal. */
 export function forecastGoal(plan: SavingPlan, missingCoins: number): GoalForecast {
   const { inflow, dayCount } = simulateSaving(plan, missingCoins, FORECAST_HORIZON_DAYS);
-  if (sumInflow(inflow) >= missingCoins) return { type: 'date', date: addDays(plan.today, dayCount), ...inflow };
+  if (sumInflow(inflow) >= missingCoins)
+    return { type: 'date', date: addDays(plan.today, dayCount), ...inflow };
   return { type: sumInflow(inflow) === 0 ? 'noPace' : 'beyondHorizon' };
 }
 

@@ -11,6 +11,9 @@ export function findGoalPart<Part extends { memberId: string }>(
 }
 
 /** Only the owner or a parent may edit or close a goal. */
-export function canManageGoal(goal: { memberId: string }, member: { id: string; hasParentRights: boolean }): boolean {
+export function canManageGoal(
+  goal: { memberId: string },
+  member: { id: string; hasParentRights: boolean },
+): boolean {
   return member.id === goal.memberId || member.hasParentRights;
 }

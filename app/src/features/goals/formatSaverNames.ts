@@ -3,5 +3,7 @@ import type { MemberProfile } from '@kaurimi/core/api/members';
 
 /** Lists the owner first. Removed members are left out. */
 export function formatSaverNames(goal: Goal, profiles: MemberProfile[]): string {
-  return goal.parts.flatMap(({ memberId }) => profiles.find(({ id }) => id === memberId)?.name ?? []).join(', ');
+  return goal.parts
+    .flatMap(({ memberId }) => profiles.find(({ id }) => id === memberId)?.name ?? [])
+    .join(', ');
 }

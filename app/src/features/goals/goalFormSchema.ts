@@ -1,4 +1,10 @@
-import { coinsSchema, createDecimalSchema, dateSchema, iconSchema, titleSchema } from '@kaurimi/core/api/fields';
+import {
+  coinsSchema,
+  createDecimalSchema,
+  dateSchema,
+  iconSchema,
+  titleSchema,
+} from '@kaurimi/core/api/fields';
 import { createDecimalInputSchema, createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
 import type { Language } from '@kaurimi/core/i18n/languages';
 import { MAX_BALANCE } from '@kaurimi/core/rules/limits';

@@ -18,7 +18,10 @@ export function useDepositLimits({ goal, saver }: GoalSaverProps) {
     return Math.max(0, saver[source] - queuedCoins);
   }
 
-  const availableCoins = { spendable: countAvailableCoins('spendable'), savings: countAvailableCoins('savings') };
+  const availableCoins = {
+    spendable: countAvailableCoins('spendable'),
+    savings: countAvailableCoins('savings'),
+  };
   const hasOnlySavings = availableCoins.spendable === 0 && availableCoins.savings > 0;
   const defaultSource: DepositSource = hasOnlySavings ? 'savings' : 'spendable';
   const missingCoins = countMissingCoins({ target: goal.target, saved: goal.saved + coinChange });

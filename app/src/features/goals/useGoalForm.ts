@@ -13,7 +13,12 @@ import { useActionQueue } from '@/lib/queue/useActionQueue';
 import { useFamily } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { createGoalFormSchema, createTargetSchema, type GoalFormValues, type TargetUnit } from './goalFormSchema';
+import {
+  createGoalFormSchema,
+  createTargetSchema,
+  type GoalFormValues,
+  type TargetUnit,
+} from './goalFormSchema';
 import { useGoalPhoto } from './useGoalPhoto';
 import { useOrderedGoals } from './useGoals';
 
@@ -41,7 +46,8 @@ export function useGoalForm(goal: Goal | undefined, ownerId: string) {
   const [targetText, memberId, starChoice] = useWatch({ control, name: ['target', 'memberId', 'isStarred'] });
   const targetCoins = targetSchema.safeParse(targetText).data;
   const hasActiveStar = useOrderedGoals(memberId).some(
-    (openGoal) => openGoal.status === 'active' && findGoalPart(openGoal, memberId)?.isStarred && openGoal.id !== goalId,
+    (openGoal) =>
+      openGoal.status === 'active' && findGoalPart(openGoal, memberId)?.isStarred && openGoal.id !== goalId,
   );
   const isStarred = starChoice ?? !hasActiveStar;
 
@@ -50,7 +56,10 @@ export function useGoalForm(goal: Goal | undefined, ownerId: string) {
     setTargetUnit(unit);
     form.clearErrors('target');
     if (targetCoins === undefined) return;
-    form.setValue('target', unit === 'coins' ? String(targetCoins) : convertCoinsToMoney(targetCoins, coinRateScaled));
+    form.setValue(
+      'target',
+      unit === 'coins' ? String(targetCoins) : convertCoinsToMoney(targetCoins, coinRateScaled),
+    );
   }
 
   function submitGoal({ title, icon, target, targetDate, ...values }: GoalFormValues) {
@@ -58,7 +67,7 @@ export function useGoalForm(goal: Goal | undefined, ownerId: string) {
     const photoId = photo.newPhoto === null ? null : photo.newPhoto?.id;
     const fields = { title, icon, target, targetDate, sharedWithIds, photoId };
     const options = { label: t('goals.queued.save', { title }), photo: photo.newPhoto };
-    photo.setOwnedByQueue(true);
+    photo.releasePhoto();
     return goal
       ? queue.submit(goalEndpoints.update, { params: { id: goalId }, body: fields }, options)
       : queue.submit(goalEndpoints.create, { body: { ...fields, id: goalId, memberId, isStarred } }, options);
@@ -66,8 +75,8 @@ export function useGoalForm(goal: Goal | undefined, ownerId: string) {
 
   const saving = useMutation({
     mutationFn: submitGoal,
-    onSuccess: () => (goal ? navigation.goBack() : navigation.dispatch(StackActions.replace('Goal', { goalId }))),
-    onError: () => photo.setOwnedByQueue(false),
+    onSuccess: () =>
+      goal ? navigation.goBack() : navigation.dispatch(StackActions.replace('Goal', { goalId })),
   });
 
   return {

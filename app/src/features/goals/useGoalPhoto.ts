@@ -1,31 +1,24 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { deletePhotoFile } from '@/lib/photos/photoFiles';
 import { pickLibraryPhoto } from '@/lib/photos/preparePhoto';
 import type { LocalPhoto } from '@/lib/photos/types';
+import { useDraftPhoto } from '@/lib/photos/useDraftPhoto';
 
 /** The photo of a goal form. `newPhoto` is undefined while unchanged, and null once the photo is removed. */
 export function useGoalPhoto() {
+  const draft = useDraftPhoto();
+  // Separate from the draft, so that the form keeps showing a released photo while it saves.
   const [newPhoto, setNewPhoto] = useState<LocalPhoto | null>();
-  const isOwnedByQueue = useRef(false);
-  const picking = useMutation({
-    mutationFn: () => pickLibraryPhoto({ isSquare: true }),
-    onSuccess: (photo) => photo && setNewPhoto(photo),
-  });
 
-  // Deletes the file of a photo that was replaced, removed or abandoned. The queue deletes those it uploads.
-  useEffect(() => {
-    return () => {
-      if (newPhoto && !isOwnedByQueue.current) deletePhotoFile(newPhoto);
-    };
-  }, [newPhoto]);
-
-  function setOwnedByQueue(isOwned: boolean): void {
-    isOwnedByQueue.current = isOwned;
+  function changePhoto(photo: LocalPhoto | null): void {
+    setNewPhoto(photo);
+    draft.setPhoto(photo);
   }
 
-  return { newPhoto, picking, removePhoto: () => setNewPhoto(null), setOwnedByQueue };
+  const picking = useMutation({
+    mutationFn: () => pickLibraryPhoto({ isSquare: true }),
+    onSuccess: (photo) => photo && changePhoto(photo),
+  });
+  return { newPhoto, picking, removePhoto: () => changePhoto(null), releasePhoto: draft.releasePhoto };
 }
-
-export type GoalPhotoState = ReturnType<typeof useGoalPhoto>;

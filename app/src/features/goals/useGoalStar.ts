@@ -7,7 +7,10 @@ import { useActionQueue, useUnsyncedInputs } from '@/lib/queue/useActionQueue';
 export function useGoalStar(goal: Goal, memberId: string) {
   const { t } = useLocale();
   const queue = useActionQueue();
-  const unsyncedChoice = useUnsyncedInputs(goalEndpoints.setStarred, ({ params }) => params.id === memberId).at(-1);
+  const unsyncedChoice = useUnsyncedInputs(
+    goalEndpoints.setStarred,
+    ({ params }) => params.id === memberId,
+  ).at(-1);
   const isStarred = unsyncedChoice
     ? unsyncedChoice.body.goalId === goal.id
     : findGoalPart(goal, memberId)?.isStarred === true;

@@ -9,6 +9,9 @@ import { useFamily } from '@/lib/session/useOverview';
 export function useSavingDuration({ createdAt, reachedAt }: Goal): string {
   const { t } = useLocale();
   const { timeZone } = useFamily();
-  const count = countDaysBetween(getLocalDate(createdAt, timeZone), getLocalDate(reachedAt ?? createdAt, timeZone));
+  const count = countDaysBetween(
+    getLocalDate(createdAt, timeZone),
+    getLocalDate(reachedAt ?? createdAt, timeZone),
+  );
   return count === 0 ? t('goals.trophies.sameDay') : t('goals.trophies.duration', { count });
 }

@@ -27,15 +27,15 @@ export function useUnsyncedGoalState(goalId: string) {
     const isClosing = isQueued(close) || isQueued(leave);
     const isRedeeming = isQueued(redeem);
     const isEditing =
- isQueued(update) || actions.some((action) => getUnsyncedInput(action, setStarred)?.body.goalId === goalId);
+      isQueued(update) ||
+      actions.some((action) => getUnsyncedInput(action, setStarred)?.body.goalId === goalId);
     return {
       /** Deposits minus withdrawals. */
       coinChange: depositedCoins - withdrawnCoins,
       isCreating,
       isClosing,
       isRedeeming,
-      hasChanges:
-        isCreating || isClosing || isRedeeming || isEditing || depositedCoins + withdrawnCoins > 0,
+      hasChanges: isCreating || isClosing || isRedeeming || isEditing || depositedCoins + withdrawnCoins > 0,
     };
   });
 }

@@ -32,8 +32,7 @@ export async function getMutableGoal(context: MemberContext, goalId: string): Pr
 }
 
 export function assertOwnerOrParent({ viewer }: MemberContext, goal: GoalRow): void {
-  if (!canManageGoal(goal, viewer))
-    throw new RefusalError(goalRefusals.ownerRequired);
+  if (!canManageGoal(goal, viewer)) throw new RefusalError(goalRefusals.ownerRequired);
 }
 
 /** Returns the member whose part a call acts on. Only parents may act for another member. */

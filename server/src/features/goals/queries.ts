@@ -4,7 +4,7 @@ import type { Updateable } from 'kysely';
 
 import { getVisibleMember, requireFound } from '../../context/guards';
 import type { FamilyContext, FamilyWriteContext, MemberContext } from '../../context/types';
-import { buildSelectList, defineStatement } from '../../db/connection';
+import { buildSelectList, defineWideSelect } from '../../db/connection';
 import { PAGE_QUERY_LIMIT, parseCursor } from '../../db/pagination';
 import type { GoalPartRow, GoalRow, GoalTable } from './tables';
 
@@ -41,12 +41,12 @@ const SELECT_GOALS = `
 const HAS_PART = `($2::uuid is null or
   $2 = any(array(select member_id from goal_parts where goal_id = goals.id)))`;
 
-const selectGoal = defineStatement<GoalRow>('select_goal', `${SELECT_GOALS} where id = $1`);
-const selectOpenGoals = defineStatement<GoalRow>(
+const selectGoal = defineWideSelect<GoalRow>('select_goal', `${SELECT_GOALS} where id = $1`);
+const selectOpenGoals = defineWideSelect<GoalRow>(
   'select_open_goals',
   `${SELECT_GOALS} where family_id = $1 and closed_at is null and ${HAS_PART} order by sequence`,
 );
-const selectGoalPage = defineStatement<GoalRow>(
+const selectGoalPage = defineWideSelect<GoalRow>(
   'select_goal_page',
   `${SELECT_GOALS} where family_id = $1 and ${HAS_PART} and sequence < $3 and
      case $4::text

@@ -28,9 +28,16 @@ async function listRecentRows(context: FamilyContext, goal: GoalRow, saver: Memb
   return rows.map((row) => ({ ...row, date: getLocalDate(row.createdAt, timeZone) }));
 }
 
-export async function getSavingPace(context: FamilyContext, goal: GoalRow, saver: MemberRow): Promise<SavingPace> {
+export async function getSavingPace(
+  context: FamilyContext,
+  goal: GoalRow,
+  saver: MemberRow,
+): Promise<SavingPace> {
   const { timeZone } = context.family;
-  const [rows, allowances] = await Promise.all([listRecentRows(context, goal, saver), listAllowances(context)]);
+  const [rows, allowances] = await Promise.all([
+    listRecentRows(context, goal, saver),
+    listAllowances(context),
+  ]);
   const ownMoves = rows.filter((row) => row.memberId === saver.id && row.causeType === 'goalMove');
   const spendableMoves = ownMoves.filter((row) => row.bucket === 'spendable');
   const savingsMoves = ownMoves.filter((row) => row.bucket === 'savings');

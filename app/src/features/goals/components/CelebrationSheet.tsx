@@ -1,8 +1,8 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
 
 import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
+import { playSuccessHaptic } from '@/lib/haptics';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import type { GoalSheetProps } from '../types';
@@ -12,7 +12,7 @@ import { RedeemButton } from './RedeemButton';
 export function CelebrationSheet({ goal, saver, onClose }: GoalSheetProps) {
   const { t } = useLocale();
   useEffect(() => {
-    void notificationAsync(NotificationFeedbackType.Success);
+    playSuccessHaptic();
   }, []);
   return (
     <Sheet title={t('goals.celebration.title')} onClose={onClose}>

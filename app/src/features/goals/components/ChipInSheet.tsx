@@ -28,10 +28,14 @@ function ChipInForm({ goal, onClose }: ChipInSheetProps) {
     maxMessage: t('goals.refusals.overTarget', { count: missingCoins }),
   });
   const chipIn = useMutation({
-    mutationFn: (coins: number) => callServer(goalEndpoints.chipIn, { params: { id: goal.id }, body: { coins } }),
+    mutationFn: (coins: number) =>
+      callServer(goalEndpoints.chipIn, { params: { id: goal.id }, body: { coins } }),
     onSuccess: onClose,
   });
-  const confirmLabel = t('goals.chipIn.confirm', { count: form.coins, value: formatCoinValue(form.coins, family) });
+  const confirmLabel = t('goals.chipIn.confirm', {
+    count: form.coins,
+    value: formatCoinValue(form.coins, family),
+  });
   return (
     <>
       <MovePreview goal={goal} coins={form.coins} />
@@ -52,7 +56,11 @@ function ChipInForm({ goal, onClose }: ChipInSheetProps) {
 export function ChipInSheet(props: ChipInSheetProps) {
   const { t } = useLocale();
   return (
-    <Sheet title={t('goals.chipIn.title')} description={t('goals.chipIn.explanation')} onClose={props.onClose}>
+    <Sheet
+      title={t('goals.chipIn.title')}
+      description={t('goals.chipIn.explanation')}
+      onClose={props.onClose}
+    >
       <ChipInForm {...props} />
     </Sheet>
   );

@@ -33,7 +33,9 @@ export function CloseGoalSheet({ goal, action, onClose }: CloseGoalSheetProps) {
       }}
       onClose={onClose}
     >
-      {action === 'close' && goal.chipInCoins > 0 && <Notice tone="warning" message={t('goals.chipIn.cancelMessage')} />}
+      {action === 'close' && goal.chipInCoins > 0 && (
+        <Notice tone="warning" message={t('goals.chipIn.cancelMessage')} />
+      )}
     </ConfirmSheet>
   );
 }

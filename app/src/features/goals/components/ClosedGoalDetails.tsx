@@ -36,7 +36,9 @@ export function ClosedGoalDetails({ goal }: { goal: Goal }) {
           <Notice
             tone="good"
             icon="trophy"
-            message={t('goals.trophies.since', { date: formatInstant(goal.redeemedAt, timeZone, 'fullDate') })}
+            message={t('goals.trophies.since', {
+              date: formatInstant(goal.redeemedAt, timeZone, 'fullDate'),
+            })}
           />
         </Card>
       ) : (

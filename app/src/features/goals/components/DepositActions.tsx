@@ -20,7 +20,12 @@ export function DepositActions({ goal, saver }: GoalSaverProps) {
   return (
     <>
       <ActionButtons
-        primary={{ label: t('goals.deposit.title'), icon: 'add', isDisabled, onPress: () => setOpenSheet('deposit') }}
+        primary={{
+          label: t('goals.deposit.title'),
+          icon: 'add',
+          isDisabled,
+          onPress: () => setOpenSheet('deposit'),
+        }}
         secondary={viewer.hasParentRights ? chipInButton : undefined}
       />
       {openSheet === 'deposit' && <DepositSheet goal={goal} saver={saver} onClose={closeSheet} />}

@@ -51,12 +51,17 @@ function DepositForm({ goal, saver, initialCoins, onClose }: DepositSheetProps) 
     ),
   );
 
-  if (availableCoins.spendable + availableCoins.savings === 0) return <Notice message={t('goals.deposit.noCoins')} />;
+  if (availableCoins.spendable + availableCoins.savings === 0)
+    return <Notice message={t('goals.deposit.noCoins')} />;
   return (
     <>
       <MovePreview goal={goal} coins={form.coins} />
       <ChoiceGroup
-        label={saver.id === viewer.id ? t('goals.deposit.source') : t('goals.deposit.sourceOf', { name: saver.name })}
+        label={
+          saver.id === viewer.id
+            ? t('goals.deposit.source')
+            : t('goals.deposit.sourceOf', { name: saver.name })
+        }
         choices={depositSourceSchema.options.map((value) => ({
           value,
           label: t(`goals.deposit.sources.${value}`, { coins: availableCoins[value] }),
@@ -68,7 +73,8 @@ function DepositForm({ goal, saver, initialCoins, onClose }: DepositSheetProps) 
       <DepositNotices saver={saver} source={source} coins={form.coins} />
       <ActionButtons
         primary={{
-          label: form.coins > 0 ? t('goals.deposit.confirm', { count: form.coins }) : t('goals.deposit.title'),
+          label:
+            form.coins > 0 ? t('goals.deposit.confirm', { count: form.coins }) : t('goals.deposit.title'),
           onPress: submitDeposit,
         }}
       />

@@ -14,11 +14,19 @@ import { ForecastSources } from './ForecastSources';
 import { TargetDateNotice } from './TargetDateNotice';
 import { WhatIfControl } from './WhatIfControl';
 
-export function Forecast({ goal, saver, pace, isStarred }: GoalSaverProps & { pace: SavingPace; isStarred: boolean }) {
+export function Forecast({
+  goal,
+  saver,
+  pace,
+  isStarred,
+}: GoalSaverProps & { pace: SavingPace; isStarred: boolean }) {
   const { t } = useLocale();
   const { today } = useOverview();
   const formatGoalDate = useGoalDateFormatter();
-  const plan = useMemo(() => buildSavingPlan({ today, saver, pace, isStarred }), [today, saver, pace, isStarred]);
+  const plan = useMemo(
+    () => buildSavingPlan({ today, saver, pace, isStarred }),
+    [today, saver, pace, isStarred],
+  );
   const missingCoins = countMissingCoins(goal);
   const forecast = forecastGoal(plan, missingCoins);
   return (
@@ -34,7 +42,9 @@ export function Forecast({ goal, saver, pace, isStarred }: GoalSaverProps & { pa
           description={t(`goals.forecast.${forecast.type}Hint`)}
         />
       )}
-      {goal.targetDate ? <TargetDateNotice plan={plan} missingCoins={missingCoins} targetDate={goal.targetDate} /> : null}
+      {goal.targetDate ? (
+        <TargetDateNotice plan={plan} missingCoins={missingCoins} targetDate={goal.targetDate} />
+      ) : null}
       <Separator />
       <WhatIfControl goal={goal} plan={plan} baseline={forecast} />
     </>

@@ -32,7 +32,12 @@ export function ForecastCard({ goal, saver }: GoalSaverProps) {
         </QueryBoundary>
       )}
       <Separator />
-      <SwitchRow label={t('goals.star.label')} hint={t('goals.star.hint')} value={isStarred} onChange={setStarred} />
+      <SwitchRow
+        label={t('goals.star.label')}
+        hint={t('goals.star.hint')}
+        value={isStarred}
+        onChange={setStarred}
+      />
     </Card>
   );
 }

@@ -35,6 +35,11 @@ export function GoalCelebration({ goals }: { goals: Goal[] }) {
   const reachedGoal = goals.find(needsCelebration);
   if (!isFocused || !reachedGoal) return null;
   return (
-    <CelebrationSheet key={reachedGoal.id} goal={reachedGoal} saver={viewer} onClose={() => dismissCelebration(reachedGoal)} />
+    <CelebrationSheet
+      key={reachedGoal.id}
+      goal={reachedGoal}
+      saver={viewer}
+      onClose={() => dismissCelebration(reachedGoal)}
+    />
   );
 }

@@ -38,7 +38,12 @@ export function GoalForm({ goal, ownerId }: { goal?: Goal; ownerId: string }) {
     >
       <Card overline={t('goals.detail.title')}>
         {!goal && viewer.hasParentRights && <OwnerField control={control} />}
-        <TextField control={control} name="title" label={t('goals.form.title')} placeholder={t('goals.form.titleExample')} />
+        <TextField
+          control={control}
+          name="title"
+          label={t('goals.form.title')}
+          placeholder={t('goals.form.titleExample')}
+        />
         <TargetField form={form} savedCoins={goal?.saved ?? 0} />
         <PictureField form={form} storedPhotoUrl={goal?.photoUrl ?? null} />
       </Card>
@@ -64,7 +69,12 @@ export function GoalForm({ goal, ownerId }: { goal?: Goal; ownerId: string }) {
             control={control}
             name="isStarred"
             render={({ field }) => (
-              <SwitchRow label={t('goals.star.label')} hint={t('goals.star.hint')} value={form.isStarred} onChange={field.onChange} />
+              <SwitchRow
+                label={t('goals.star.label')}
+                hint={t('goals.star.hint')}
+                value={form.isStarred}
+                onChange={field.onChange}
+              />
             )}
           />
         )}

@@ -46,7 +46,9 @@ export function GoalOptionsCard({ goal, saver }: GoalSaverProps) {
         isLocked={saver.savingsLocked && ownCoins > 0 && !viewer.hasParentRights}
         onPress={() => setOpenSheet('close')}
       />
-      {openSheet === 'withdraw' && <WithdrawSheet goal={goal} saver={saver} ownCoins={ownCoins} onClose={closeSheet} />}
+      {openSheet === 'withdraw' && (
+        <WithdrawSheet goal={goal} saver={saver} ownCoins={ownCoins} onClose={closeSheet} />
+      )}
       {openSheet === 'cancelChipIn' && <CancelChipInSheet goal={goal} onClose={closeSheet} />}
       {openSheet === 'close' && <CloseGoalSheet goal={goal} action={closeAction} onClose={closeSheet} />}
     </Card>

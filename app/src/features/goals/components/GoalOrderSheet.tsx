@@ -23,7 +23,11 @@ export function GoalOrderSheet({ goals, memberId, onClose }: GoalOrderSheetProps
   function moveGoal(goal: Goal, newIndex: number): void {
     const goalIds = goals.map(({ id }) => id).filter((id) => id !== goal.id);
     goalIds.splice(newIndex, 0, goal.id);
-    queue.enqueue(goalEndpoints.setOrder, { params: { id: memberId }, body: { goalIds } }, { label: t('goals.order.title') });
+    queue.enqueue(
+      goalEndpoints.setOrder,
+      { params: { id: memberId }, body: { goalIds } },
+      { label: t('goals.order.title') },
+    );
   }
 
   return (

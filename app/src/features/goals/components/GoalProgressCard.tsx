@@ -41,7 +41,10 @@ export function GoalProgressCard({ goal, saver, children }: PropsWithChildren<Go
       <Row gap="sm" justify="space-between" wrap>
         <AppText variant="bodyStrong">
           {missingCoins > 0
-            ? t('goals.progress.missing', { count: missingCoins, value: formatCoinValue(missingCoins, family) })
+            ? t('goals.progress.missing', {
+                count: missingCoins,
+                value: formatCoinValue(missingCoins, family),
+              })
             : t('goals.progress.worth', { value: formatCoinValue(goal.target, family) })}
         </AppText>
         <GoalPills goal={goal} memberId={saver.id} />

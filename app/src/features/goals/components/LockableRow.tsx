@@ -15,6 +15,10 @@ export function LockableRow({ icon, title, isLocked, onPress }: LockableRowProps
   const { t } = useLocale();
   if (!isLocked) return <ListRow leading={<IconTile icon={icon} />} title={title} onPress={onPress} />;
   return (
-    <ListRow leading={<IconTile icon="lock-closed" tone="warning" />} title={title} subtitle={t('refusals.savingsLocked')} />
+    <ListRow
+      leading={<IconTile icon="lock-closed" tone="warning" />}
+      title={title}
+      subtitle={t('refusals.savingsLocked')}
+    />
   );
 }

@@ -21,7 +21,11 @@ export function MovePreview({ goal, coins }: { goal: Goal; coins: number }) {
       <GoalPicture goal={goal} size={56} />
       <Column gap="xs" grow>
         <GoalBar goal={goal} coinChange={coinChange} height={20} />
-        <AppText variant="captionStrong" color={saved === goal.target ? 'good' : 'secondary'} aria-live="polite">
+        <AppText
+          variant="captionStrong"
+          color={saved === goal.target ? 'good' : 'secondary'}
+          aria-live="polite"
+        >
           {t('goals.progress.preview', { saved, target: goal.target, percent })}
         </AppText>
       </Column>

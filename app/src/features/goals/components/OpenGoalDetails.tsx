@@ -49,7 +49,12 @@ export function OpenGoalDetails({ goal }: { goal: Goal }) {
       footer={isMutable && <MainAction goal={goal} saver={saver} />}
     >
       {isMutable && savers.length > 1 && (
-        <ChoiceGroup label={t('goals.detail.actingFor')} choices={buildMemberChoices(savers)} value={saver.id} onChange={selectSaver} />
+        <ChoiceGroup
+          label={t('goals.detail.actingFor')}
+          choices={buildMemberChoices(savers)}
+          value={saver.id}
+          onChange={selectSaver}
+        />
       )}
       <GoalProgressCard goal={goal} saver={saver}>
         {phase === 'saving' && <QuickDepositButtons goal={goal} saver={saver} />}

@@ -15,7 +15,13 @@ import type { GoalFormState } from '../useGoalForm';
 
 const SUGGESTED_ICONS: IconKey[] = ['bike', 'game', 'toy', 'puzzle', 'ball', 'headphones', 'ticket', 'trip'];
 
-export function PictureField({ form, storedPhotoUrl }: { form: GoalFormState; storedPhotoUrl: string | null }) {
+export function PictureField({
+  form,
+  storedPhotoUrl,
+}: {
+  form: GoalFormState;
+  storedPhotoUrl: string | null;
+}) {
   const { t } = useLocale();
   const { value: icon, onChange } = useController({ control: form.control, name: 'icon' }).field;
   const { newPhoto, picking, removePhoto } = form.photo;
@@ -26,9 +32,16 @@ export function PictureField({ form, storedPhotoUrl }: { form: GoalFormState; st
     <>
       {hasPhoto ? (
         <Row wrap>
-          {newPhoto && <Image source={newPhoto.uri} accessible accessibilityLabel={photoLabel} style={styles.photo} />}
+          {newPhoto && (
+            <Image source={newPhoto.uri} accessible accessibilityLabel={photoLabel} style={styles.photo} />
+          )}
           {keptPhotoUrl ? <RemotePhoto url={keptPhotoUrl} label={photoLabel} style={styles.photo} /> : null}
-          <Button variant="plain" icon="trash-outline" label={t('goals.form.removePhoto')} onPress={removePhoto} />
+          <Button
+            variant="plain"
+            icon="trash-outline"
+            label={t('goals.form.removePhoto')}
+            onPress={removePhoto}
+          />
         </Row>
       ) : (
         <EmojiPicker value={icon} onChange={onChange} suggestions={SUGGESTED_ICONS} />

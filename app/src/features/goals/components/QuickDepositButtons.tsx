@@ -36,7 +36,12 @@ export function QuickDepositButtons({ goal, saver }: GoalSaverProps) {
         );
       })}
       {chosenCoins !== null && (
-        <DepositSheet goal={goal} saver={saver} initialCoins={chosenCoins} onClose={() => setChosenCoins(null)} />
+        <DepositSheet
+          goal={goal}
+          saver={saver}
+          initialCoins={chosenCoins}
+          onClose={() => setChosenCoins(null)}
+        />
       )}
     </Row>
   );

@@ -18,7 +18,11 @@ export function RedeemButton({ goal, saver, onQueued }: GoalSaverProps & { onQue
       label={t('goals.redeem.action')}
       accessibilityLabel={actionLabel}
       onPress={() =>
-        enqueueOnce(goalEndpoints.redeem, { params: { id: goal.id }, body: { memberId: saver.id } }, actionLabel)
+        enqueueOnce(
+          goalEndpoints.redeem,
+          { params: { id: goal.id }, body: { memberId: saver.id } },
+          actionLabel,
+        )
       }
     />
   );

@@ -14,7 +14,8 @@ export function RedemptionNotice({ goal }: { goal: Goal }) {
   const queue = useActionQueue();
   const { viewer, pendingRequests } = useOverview();
   const request = pendingRequests.find(({ id }) => id === goal.redemptionRequestId);
-  const isCancelling = useUnsyncedInputs(requestEndpoints.cancel, ({ params }) => params.id === request?.id).length > 0;
+  const isCancelling =
+    useUnsyncedInputs(requestEndpoints.cancel, ({ params }) => params.id === request?.id).length > 0;
 
   function cancelRequest(id: string): void {
     const label = t('goals.queued.cancelRedemption', { title: goal.title });

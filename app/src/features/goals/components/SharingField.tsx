@@ -20,7 +20,11 @@ export function SharingField({ control }: Pick<GoalFormState, 'control'>) {
   if (candidates.length === 0) return null;
 
   function toggleMember(memberId: string): void {
-    onChange(selectedIds.includes(memberId) ? selectedIds.filter((id) => id !== memberId) : [...selectedIds, memberId]);
+    onChange(
+      selectedIds.includes(memberId)
+        ? selectedIds.filter((id) => id !== memberId)
+        : [...selectedIds, memberId],
+    );
   }
 
   return (

@@ -17,7 +17,14 @@ export function TargetDateNotice({ plan, missingCoins, targetDate }: TargetDateN
   const formatGoalDate = useGoalDateFormatter();
   const date = formatGoalDate(targetDate);
   const shortfall = calculateWeeklyShortfall(plan, missingCoins, targetDate);
-  if (shortfall === null) return <Notice tone="neutral" icon="calendar" message={t('goals.forecast.noDaysLeft', { date })} />;
+  if (shortfall === null)
+    return <Notice tone="neutral" icon="calendar" message={t('goals.forecast.noDaysLeft', { date })} />;
   if (shortfall === 0) return <Notice tone="good" message={t('goals.forecast.onTrack', { date })} />;
-  return <Notice tone="warning" icon="calendar" message={t('goals.forecast.shortfall', { date, count: shortfall })} />;
+  return (
+    <Notice
+      tone="warning"
+      icon="calendar"
+      message={t('goals.forecast.shortfall', { date, count: shortfall })}
+    />
+  );
 }

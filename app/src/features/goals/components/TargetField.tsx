@@ -43,7 +43,9 @@ export function TargetField({ form, savedCoins }: { form: GoalFormState; savedCo
       {overflowCoins > 0 && (
         <Notice
           tone="warning"
-          message={isLocked ? t('goals.form.overflowLocked') : t('goals.form.overflow', { count: overflowCoins })}
+          message={
+            isLocked ? t('goals.form.overflowLocked') : t('goals.form.overflow', { count: overflowCoins })
+          }
         />
       )}
     </>

@@ -17,7 +17,11 @@ export function TaskDistanceCard({ goal, saver }: GoalSaverProps) {
   const distances = listTaskDistances(useOverview().tasks, saver.id, countMissingCoins(goal));
   if (distances.length === 0) return null;
   return (
-    <Card overline={t('goals.distance.overline')} title={t('goals.distance.title')} description={t('goals.distance.hint')}>
+    <Card
+      overline={t('goals.distance.overline')}
+      title={t('goals.distance.title')}
+      description={t('goals.distance.hint')}
+    >
       {distances.map(({ task, completionCount: count }, index) => (
         <ListRow
           key={task.id}

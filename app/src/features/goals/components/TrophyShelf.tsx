@@ -37,7 +37,12 @@ export function TrophyShelf({ memberId }: { memberId: string | undefined }) {
         }
       </QueryBoundary>
       {query.hasNextPage && (
-        <Button variant="plain" label={t('goals.trophies.more')} isLoading={query.isFetchingNextPage} onPress={query.fetchNextPage} />
+        <Button
+          variant="plain"
+          label={t('goals.trophies.more')}
+          isLoading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
       )}
     </Card>
   );

@@ -14,7 +14,13 @@ import { formatSaverNames } from '../formatSaverNames';
 import { useSavingDuration } from '../useSavingDuration';
 import { GoalPicture } from './GoalPicture';
 
-export const TrophyTile = memo(function TrophyTile({ goal, showsNames }: { goal: Goal; showsNames: boolean }) {
+export const TrophyTile = memo(function TrophyTile({
+  goal,
+  showsNames,
+}: {
+  goal: Goal;
+  showsNames: boolean;
+}) {
   const styles = useStyles();
   const { t } = useLocale();
   const navigation = useAppNavigation();

@@ -1,6 +1,11 @@
 import type { Goal } from '@kaurimi/core/api/goals';
 import { countDaysBetween } from '@kaurimi/core/rules/calendar';
-import { addWeeklyCoins, forecastGoal, type GoalForecast, type SavingPlan } from '@kaurimi/core/rules/goalForecast';
+import {
+  addWeeklyCoins,
+  forecastGoal,
+  type GoalForecast,
+  type SavingPlan,
+} from '@kaurimi/core/rules/goalForecast';
 import { countMissingCoins } from '@kaurimi/core/rules/goals';
 import { useState } from 'react';
 

@@ -19,7 +19,10 @@ interface WithdrawSheetProps extends GoalSheetProps {
 function WithdrawForm({ goal, saver, ownCoins, onClose }: WithdrawSheetProps) {
   const { t } = useLocale();
   const enqueueOnce = useSingleAction(onClose);
-  const form = useCoinAmountForm({ maxCoins: ownCoins, maxMessage: t('goals.amount.tooMany', { limit: ownCoins }) });
+  const form = useCoinAmountForm({
+    maxCoins: ownCoins,
+    maxMessage: t('goals.amount.tooMany', { limit: ownCoins }),
+  });
   const submitWithdrawal = form.handleSubmit(({ coins }) =>
     enqueueOnce(
       goalEndpoints.withdraw,

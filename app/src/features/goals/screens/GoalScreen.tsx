@@ -17,7 +17,11 @@ export function GoalScreen({ route }: ScreenProps<'Goal'>) {
   // A link can omit the parameter.
   const goalId = route.params?.goalId ?? '';
   const openGoal = useOpenGoals().find(({ id }) => id === goalId);
-  const query = useApiQuery(goalEndpoints.get, { params: { id: goalId } }, { enabled: goalId !== '' && !openGoal });
+  const query = useApiQuery(
+    goalEndpoints.get,
+    { params: { id: goalId } },
+    { enabled: goalId !== '' && !openGoal },
+  );
 
   if (openGoal) return <OpenGoalDetails goal={openGoal} />;
   if (goalId === '' || isFinalRefusal(query.error)) return <GoalUnavailable />;

@@ -33,7 +33,11 @@ export function GoalsScreen() {
       subtitle={t(viewer.hasParentRights ? 'goals.list.parentSubtitle' : 'goals.list.subtitle')}
       headerActions={
         canReorder && (
-          <IconButton icon="swap-vertical" label={t('goals.order.title')} onPress={() => setIsReordering(true)} />
+          <IconButton
+            icon="swap-vertical"
+            label={t('goals.order.title')}
+            onPress={() => setIsReordering(true)}
+          />
         )
       }
       items={goals}
