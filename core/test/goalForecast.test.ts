@@ -1,6 +1,11 @@
 import { describe, expect, test } from 'vitest';
 
-import { addWeeklyCoins, buildSavingPlan, calculateWeeklyShortfall, forecastGoal } from '../src/rules/goalForecast';
+import {
+  addWeeklyCoins,
+  buildSavingPlan,
+  calculateWeeklyShortfall,
+  forecastGoal,
+} from '../src/rules/goalForecast';
 import { calculateWeeklyPace } from '../src/rules/goalPace';
 
 /** A Monday. */
@@ -11,8 +16,23 @@ function buildPlan({ saver = {}, isStarred = true, ...pace } = {}) {
   return buildSavingPlan({
     today: TODAY,
     isStarred,
-    saver: { savings: 0, goalBalance: 0, savePercent: 20, interestBasisPoints: 0, interestPeriod: 'weekly', interestOnGoals: false, ...saver },
-    pace: { weeklyFromSpendable: 0, weeklyFromSavings: 0, weeklyAutoSaved: 0, weeklyFromOtherMembers: 0, allowance: null, ...pace },
+    saver: {
+      savings: 0,
+      goalBalance: 0,
+      savePercent: 20,
+      interestBasisPoints: 0,
+      interestPeriod: 'weekly',
+      interestOnGoals: false,
+      ...saver,
+    },
+    pace: {
+      weeklyFromSpendable: 0,
+      weeklyFromSavings: 0,
+      weeklyAutoSaved: 0,
+      weeklyFromOtherMembers: 0,
+      allowance: null,
+      ...pace,
+    },
   });
 }
 
@@ -55,7 +75,9 @@ describe('forecastGoal', () => {
   });
 
   test('moves the date with extra weekly coins', () => {
-    expect(forecastGoal(addWeeklyCoins(buildPlan({ weeklyFromSpendable: 10 }), 10), 20).date).toBe('2027-03-08');
+    expect(forecastGoal(addWeeklyCoins(buildPlan({ weeklyFromSpendable: 10 }), 10), 20).date).toBe(
+      '2027-03-08',
+    );
   });
 
   test("counts the allowance's saved part on its payment dates", () => {
@@ -74,11 +96,15 @@ describe('forecastGoal', () => {
   });
 
   test('counts auto-saved coins once when they were also deposited from savings', () => {
-    expect(forecastGoal(buildPlan({ weeklyAutoSaved: 10, weeklyFromSavings: 10 }), 20).date).toBe('2027-03-15');
+    expect(forecastGoal(buildPlan({ weeklyAutoSaved: 10, weeklyFromSavings: 10 }), 20).date).toBe(
+      '2027-03-15',
+    );
   });
 
   test('gives no date when withdrawals cancel the deposits', () => {
-    expect(forecastGoal(buildPlan({ weeklyFromSpendable: 10, weeklyFromSavings: -12 }), 20)).toEqual({ type: 'noPace' });
+    expect(forecastGoal(buildPlan({ weeklyFromSpendable: 10, weeklyFromSavings: -12 }), 20)).toEqual({
+      type: 'noPace',
+    });
   });
 });
 

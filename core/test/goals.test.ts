@@ -39,7 +39,9 @@ describe('listQuickAmounts', () => {
     { available: 1, missing: 1, expected: ['finish 1'] },
     { available: 0, missing: 100, expected: [] },
   ])('$available available and $missing missing gives $expected', ({ available, missing, expected }) => {
-    expect(listQuickAmounts(available, missing).map(({ type, coins }) => `${type} ${coins}`)).toEqual(expected);
+    expect(listQuickAmounts(available, missing).map(({ type, coins }) => `${type} ${coins}`)).toEqual(
+      expected,
+    );
   });
 });
 
@@ -60,7 +62,13 @@ describe('calculateForgoneInterest', () => {
 });
 
 describe('listTaskDistances', () => {
-  const buildTask = (fields) => ({ assigneeId: 'mia', recurrence: 'daily', status: 'open', reward: 10, ...fields });
+  const buildTask = (fields) => ({
+    assigneeId: 'mia',
+    recurrence: 'daily',
+    status: 'open',
+    reward: 10,
+    ...fields,
+  });
 
   test('rounds the number of completions up', () => {
     expect(listTaskDistances([buildTask()], 'mia', 51)).toMatchObject([{ completionCount: 6 }]);
@@ -68,7 +76,10 @@ describe('listTaskDistances', () => {
 
   test('lists a daily task before a better-paid weekly one', () => {
     const tasks = [buildTask({ recurrence: 'weekly', reward: 50 }), buildTask()];
-    expect(listTaskDistances(tasks, 'mia', 100).map(({ task }) => task.recurrence)).toEqual(['daily', 'weekly']);
+    expect(listTaskDistances(tasks, 'mia', 100).map(({ task }) => task.recurrence)).toEqual([
+      'daily',
+      'weekly',
+    ]);
   });
 
   test.each([{ assigneeId: 'leo' }, { status: 'proposed' }, { recurrence: 'none', status: 'approved' }])(

@@ -121,6 +121,8 @@ describe('undoing an approval', () => {
     const { parent, child, goal, request } = await earnWithStarredGoal({ target: 10 });
     const redemption = await child.post(`/goals/${goal.id}/redeem`);
     await parent.post(`/requests/${redemption.id}/approve`);
-    await expect(parent.post(`/requests/${request.id}/undo`)).rejects.toMatchObject({ code: 'insufficient_balance' });
+    await expect(parent.post(`/requests/${request.id}/undo`)).rejects.toMatchObject({
+      code: 'insufficient_balance',
+    });
   });
 });

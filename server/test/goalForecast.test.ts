@@ -4,7 +4,13 @@ import { buildSavingPlan, forecastGoal } from '@kaurimi/core/rules/goalForecast'
 import { describe, expect, test } from 'vitest';
 
 import { createFamily, earnCoins, updateMember } from '../../test/support/families';
-import { addChipIn, createGoal, createGoalFamily, createSharedGoalFamily, depositCoins } from '../../test/support/goals';
+import {
+  addChipIn,
+  createGoal,
+  createGoalFamily,
+  createSharedGoalFamily,
+  depositCoins,
+} from '../../test/support/goals';
 import { setUpTestServer } from '../../test/support/testServer';
 
 const server = setUpTestServer();
@@ -16,7 +22,11 @@ async function getOverview(member) {
 
 /** Forecasts the member's first goal from the same replies that the app uses. */
 async function getForecast(member) {
-  const { today, viewer: saver, goals: [goal] } = await getOverview(member);
+  const {
+    today,
+    viewer: saver,
+    goals: [goal],
+  } = await getOverview(member);
   const pace = await member.get(`/goals/${goal.id}/pace`);
   const plan = buildSavingPlan({ today, saver, pace, isStarred: goal.parts[0].isStarred });
   return forecastGoal(plan, goal.target - goal.saved);
@@ -52,7 +62,9 @@ describe('the pace', () => {
 
   test('of a sibling is not readable', async () => {
     const { child, sibling, goal } = await createSharedGoalFamily(server, { siblingCoins: 20 });
-    await expect(child.get(`/goals/${goal.id}/pace?memberId=${sibling.id}`)).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(child.get(`/goals/${goal.id}/pace?memberId=${sibling.id}`)).rejects.toMatchObject({
+      code: 'forbidden',
+    });
   });
 });
 
@@ -98,7 +110,13 @@ describe('a steady saver', () => {
       historyDayCount: 32,
       settings: { savePercent: 30, interestRatePct: 5, interestPeriod: 'weekly', interestOnGoals: true },
       allowance: { amount: 40, period: 'weekly', startDate: '2027-03-05' },
-      routine: { isStarred: true, reward: 15, taskWeekdays: [1, 2, 4, 6], depositWeekday: 7, depositCoins: 15 },
+      routine: {
+        isStarred: true,
+        reward: 15,
+        taskWeekdays: [1, 2, 4, 6],
+        depositWeekday: 7,
+        depositCoins: 15,
+      },
     },
   ])('reaches the goal within a week of the forecast with $description', async (scenario) => {
     const { target, historyDayCount, settings, allowance, routine } = scenario;
@@ -113,7 +131,6 @@ describe('a steady saver', () => {
     for (let dayIndex = 0; dayIndex < MAX_SIMULATED_DAYS && !reachedDate; dayIndex += 1) {
       reachedDate = await simulateDay(saver, routine);
     }
-    console.log('DEBUG', forecast, reachedDate);
     expect(Math.abs(countDaysBetween(forecast.date, reachedDate))).toBeLessThanOrEqual(7);
   });
 });

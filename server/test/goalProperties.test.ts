@@ -17,16 +17,21 @@ const OPERATIONS = {
     child.request('POST', `/goals/${goal.id}/deposit`, { coins, from: 'spendable' }),
   depositFromSavings: ({ child, goal, coins }) =>
     child.request('POST', `/goals/${goal.id}/deposit`, { coins, from: 'savings' }),
-  withdrawFromGoal: ({ child, goal, coins }) => child.request('POST', `/goals/${goal.id}/withdraw`, { coins }),
-  changeTarget: ({ caller, goal, coins }) => caller.request('PATCH', `/goals/${goal.id}`, { target: coins * 2 }),
+  withdrawFromGoal: ({ child, goal, coins }) =>
+    child.request('POST', `/goals/${goal.id}/withdraw`, { coins }),
+  changeTarget: ({ caller, goal, coins }) =>
+    caller.request('PATCH', `/goals/${goal.id}`, { target: coins * 2 }),
   closeGoal: ({ caller, goal }) => caller.request('POST', `/goals/${goal.id}/close`),
   leaveGoal: ({ child, goal }) => child.request('POST', `/goals/${goal.id}/leave`),
-  starGoal: ({ child, goal }) => child.request('PUT', `/members/${child.id}/starred-goal`, { goalId: goal.id }),
+  starGoal: ({ child, goal }) =>
+    child.request('PUT', `/members/${child.id}/starred-goal`, { goalId: goal.id }),
   addChipIn: ({ parent, goal, coins }) => parent.request('POST', `/goals/${goal.id}/chip-in`, { coins }),
   depositToSavings: ({ child, coins }) => child.request('POST', '/savings/deposit', { coins }),
   withdrawFromSavings: ({ child, coins }) => child.request('POST', '/savings/withdraw', { coins }),
-  lockSavings: ({ parent, child }) => parent.request('PATCH', `/members/${child.id}`, { savingsLocked: true }),
-  unlockSavings: ({ parent, child }) => parent.request('PATCH', `/members/${child.id}`, { savingsLocked: false }),
+  lockSavings: ({ parent, child }) =>
+    parent.request('PATCH', `/members/${child.id}`, { savingsLocked: true }),
+  unlockSavings: ({ parent, child }) =>
+    parent.request('PATCH', `/members/${child.id}`, { savingsLocked: false }),
   async earnReward({ parent, child, coins }) {
     const request = await submitCompletion(parent, child, { reward: coins });
     return parent.request('POST', `/requests/${request.id}/approve`);
@@ -35,7 +40,12 @@ const OPERATIONS = {
 
 const operationArbitrary = fc.record({
   // Deposits are more frequent, so that the other operations find coins in the goals.
-  name: fc.constantFrom(...Object.keys(OPERATIONS), 'depositFromSpendable', 'depositFromSpendable', 'depositFromSavings'),
+  name: fc.constantFrom(
+    ...Object.keys(OPERATIONS),
+    'depositFromSpendable',
+    'depositFromSpendable',
+    'depositFromSavings',
+  ),
   childIndex: fc.nat(1),
   goalIndex: fc.nat(2),
   coins: fc.integer({ min: 1, max: 25 }),
@@ -79,7 +89,10 @@ async function ensureOpenGoals(openGoals, [child, sibling]) {
     { owner: child, title: 'Console', sharedWithIds: [sibling.id] },
   ];
   return Promise.all(
-    templates.map(({ owner, ...fields }) => openGoals.find(({ title }) => title === fields.title) ?? createGoal(owner, fields)),
+    templates.map(
+      ({ owner, ...fields }) =>
+        openGoals.find(({ title }) => title === fields.title) ?? createGoal(owner, fields),
+    ),
   );
 }
 
@@ -111,7 +124,13 @@ test('random goal, savings and lock operations keep every coin, and keep locked 
       await Promise.all(
         batch.map(async ({ name, childIndex, goalIndex, coins, isCalledByParent }) => {
           const caller = isCalledByParent ? parent : children[childIndex];
-          const { status } = await OPERATIONS[name]({ parent, caller, child: children[childIndex], goal: goals[goalIndex], coins });
+          const { status } = await OPERATIONS[name]({
+            parent,
+            caller,
+            child: children[childIndex],
+            goal: goals[goalIndex],
+            coins,
+          });
           expect(status, name).toBeLessThan(500);
           if (status < 400) appliedOperationNames.add(name);
         }),
@@ -121,12 +140,20 @@ test('random goal, savings and lock operations keep every coin, and keep locked 
       ({ overview } = await parent.get('/home'));
       const unlocks = batch.filter(({ name }) => name === 'unlockSavings');
       expectCoinsConserved(overview.members);
-      expectLockedCoinsKept(membersBefore, overview.members, unlocks.map(({ childIndex }) => children[childIndex].id));
+      expectLockedCoinsKept(
+        membersBefore,
+        overview.members,
+        unlocks.map(({ childIndex }) => children[childIndex].id),
+      );
       expect(await listInvalidBalances(family.id)).toEqual([]);
     }
   }
 
-  await fc.assert(fc.asyncProperty(batchesArbitrary, runBatches), { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true });
+  await fc.assert(fc.asyncProperty(batchesArbitrary, runBatches), {
+    seed: SEED,
+    numRuns: RUN_COUNT,
+    endOnFailure: true,
+  });
   // Guards against a run in which some operation is always refused, and so is never exercised.
   expect(appliedOperationNames).toEqual(new Set(Object.keys(OPERATIONS)));
 });

@@ -2,7 +2,13 @@ import { HOUR_MS } from '@kaurimi/core/rules/duration';
 import { expect, test } from 'vitest';
 
 import { getViewer, updateMember } from '../../test/support/families';
-import { addChipIn, createGoal, createGoalFamily, createSharedGoalFamily, withdrawCoins } from '../../test/support/goals';
+import {
+  addChipIn,
+  createGoal,
+  createGoalFamily,
+  createSharedGoalFamily,
+  withdrawCoins,
+} from '../../test/support/goals';
 import { setUpTestServer } from '../../test/support/testServer';
 
 const server = setUpTestServer();
@@ -63,11 +69,16 @@ test('the redeemed list leaves out goals that were only closed', async () => {
   const { parent, child, goal, request } = await createPendingRedemption();
   await parent.post(`/requests/${request.id}/approve`);
   await child.post(`/goals/${(await createGoal(child)).id}/close`);
-  expect((await child.get('/goals?status=redeemed')).items).toMatchObject([{ id: goal.id, status: 'closed' }]);
+  expect((await child.get('/goals?status=redeemed')).items).toMatchObject([
+    { id: goal.id, status: 'closed' },
+  ]);
 });
 
 test('approval spends every part and the chip-in', async () => {
-  const { parent, child, sibling, goal } = await createSharedGoalFamily(server, { savedCoins: 50, siblingCoins: 30 });
+  const { parent, child, sibling, goal } = await createSharedGoalFamily(server, {
+    savedCoins: 50,
+    siblingCoins: 30,
+  });
   await addChipIn(parent, goal, 20);
   const request = await sibling.post(`/goals/${goal.id}/redeem`);
   await parent.post(`/requests/${request.id}/approve`);
@@ -88,13 +99,20 @@ test('approval needs the PIN while savings are locked', async () => {
   const { parent, child, request } = await createPendingRedemption();
   await updateMember(parent, child, { savingsLocked: true });
   server.clock.advanceBy(HOUR_MS);
-  await expect(parent.post(`/requests/${request.id}/approve`)).rejects.toMatchObject({ code: 'pin_required' });
+  await expect(parent.post(`/requests/${request.id}/approve`)).rejects.toMatchObject({
+    code: 'pin_required',
+  });
 });
 
 test("approval needs the PIN while a sharing sibling's savings are locked", async () => {
-  const { parent, child, sibling, goal } = await createSharedGoalFamily(server, { savedCoins: 50, siblingCoins: 50 });
+  const { parent, child, sibling, goal } = await createSharedGoalFamily(server, {
+    savedCoins: 50,
+    siblingCoins: 50,
+  });
   await updateMember(parent, sibling, { savingsLocked: true });
   const request = await child.post(`/goals/${goal.id}/redeem`);
   server.clock.advanceBy(HOUR_MS);
-  await expect(parent.post(`/requests/${request.id}/approve`)).rejects.toMatchObject({ code: 'pin_required' });
+  await expect(parent.post(`/requests/${request.id}/approve`)).rejects.toMatchObject({
+    code: 'pin_required',
+  });
 });

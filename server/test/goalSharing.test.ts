@@ -2,7 +2,13 @@ import { HOUR_MS } from '@kaurimi/core/rules/duration';
 import { describe, expect, test } from 'vitest';
 
 import { createFamily, getViewer, updateMember } from '../../test/support/families';
-import { addChipIn, createGoalFamily, createSharedGoalFamily, getGoal, withdrawCoins } from '../../test/support/goals';
+import {
+  addChipIn,
+  createGoalFamily,
+  createSharedGoalFamily,
+  getGoal,
+  withdrawCoins,
+} from '../../test/support/goals';
 import { setUpTestServer } from '../../test/support/testServer';
 
 const server = setUpTestServer();
@@ -58,7 +64,9 @@ describe('a shared goal', () => {
 
   test('cannot be edited by a member who only shares it', async () => {
     const { sibling, goal } = await createSharingFamily();
-    await expect(sibling.patch(`/goals/${goal.id}`, { target: 1 })).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(sibling.patch(`/goals/${goal.id}`, { target: 1 })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
   });
 
   test('returns each part to its member when it is closed', async () => {
@@ -95,12 +103,18 @@ describe("a parent's chip-in", () => {
   test('needs the PIN', async () => {
     const { parent, goal } = await createGoalFamily(server);
     server.clock.advanceBy(HOUR_MS);
-    await expect(parent.post(`/goals/${goal.id}/chip-in`, { coins: 5 })).rejects.toMatchObject({ code: 'pin_required' });
+    await expect(parent.post(`/goals/${goal.id}/chip-in`, { coins: 5 })).rejects.toMatchObject({
+      code: 'pin_required',
+    });
   });
 
   test('adds new coins to the goal', async () => {
     const { parent, goal } = await createGoalFamily(server, { savedCoins: 60 });
-    expect(await addChipIn(parent, goal, 40)).toMatchObject({ saved: 100, chipInCoins: 40, status: 'reached' });
+    expect(await addChipIn(parent, goal, 40)).toMatchObject({
+      saved: 100,
+      chipInCoins: 40,
+      status: 'reached',
+    });
   });
 
   test("counts as nobody's own coins", async () => {
@@ -143,7 +157,11 @@ describe("a parent's chip-in", () => {
 
   test('earns no interest where coins in goals do', async () => {
     const { parent, child, goal } = await createGoalFamily(server, { target: 1000, savedCoins: 100 });
-    await updateMember(parent, child, { interestRatePct: 10, interestPeriod: 'weekly', interestOnGoals: true });
+    await updateMember(parent, child, {
+      interestRatePct: 10,
+      interestPeriod: 'weekly',
+      interestOnGoals: true,
+    });
     await addChipIn(parent, goal, 500);
     server.clock.setTime('2027-03-08T10:00:00Z');
     await server.runJobs();
@@ -166,7 +184,10 @@ describe('removing a member', () => {
   });
 
   test("cancels a sibling's pending redemption of their shared goal", async () => {
-    const { parent, child, sibling, goal } = await createSharedGoalFamily(server, { savedCoins: 60, siblingCoins: 40 });
+    const { parent, child, sibling, goal } = await createSharedGoalFamily(server, {
+      savedCoins: 60,
+      siblingCoins: 40,
+    });
     await child.post(`/goals/${goal.id}/redeem`);
     await parent.delete(`/members/${sibling.id}`);
     expect((await child.get('/home')).overview).toMatchObject({

@@ -206,7 +206,10 @@ describe('coins that leave a goal', () => {
 
   test('a goal that holds 80 and drops to 50 is reached, and 30 go to savings', async () => {
     const { child, goal } = await createGoalFamily(server, { savedCoins: 80 });
-    expect(await child.patch(`/goals/${goal.id}`, { target: 50 })).toMatchObject({ saved: 50, status: 'reached' });
+    expect(await child.patch(`/goals/${goal.id}`, { target: 50 })).toMatchObject({
+      saved: 50,
+      status: 'reached',
+    });
     expect(await getViewer(child)).toMatchObject({ spendable: 20, savings: 30 });
   });
 
@@ -239,7 +242,10 @@ describe('with savings locked', () => {
   test.each([
     ['withdraw', (child, goal) => withdrawCoins(child, goal, 1)],
     ['close the goal', (child, goal) => child.post(`/goals/${goal.id}/close`)],
-    ['lower the target below the saved coins', (child, goal) => child.patch(`/goals/${goal.id}`, { target: 79 })],
+    [
+      'lower the target below the saved coins',
+      (child, goal) => child.patch(`/goals/${goal.id}`, { target: 79 }),
+    ],
   ])('the earner cannot %s', async (_description, takeCoinsOut) => {
     const { child, goal } = await createLockedGoalFamily();
     await expect(takeCoinsOut(child, goal)).rejects.toMatchObject({ code: 'savings_locked' });

@@ -4,7 +4,16 @@ import { test } from 'vitest';
 
 import { createFamily, createTask, getViewer, giveCoins, updateMember } from '../support/families';
 import { createGoalFamily, createSharedGoalFamily, depositCoins, getGoal } from '../support/goals';
-import { enterPin, expect, fillField, getVisibleText, listAccessibilityViolations, setUpBrowser, setUpWebServer, tapButton } from './support/browser';
+import {
+  enterPin,
+  expect,
+  fillField,
+  getVisibleText,
+  listAccessibilityViolations,
+  setUpBrowser,
+  setUpWebServer,
+  tapButton,
+} from './support/browser';
 
 const server = setUpWebServer();
 const openDevice = setUpBrowser(server);
@@ -25,6 +34,7 @@ test('a child creates, fills, reaches and redeems a goal', async () => {
   await tapButton(page, 'Add to Kite: 10');
   await tapButton(page, 'Add 10 coins');
   await expect(getVisibleText(page, '40 coins to go ($4.00)')).toBeVisible();
+  await expect(getVisibleText(page, 'Pending sync')).toHaveCount(0);
 
   await tapButton(page, 'Add to Kite: Finish it');
   await tapButton(page, 'Add 40 coins');
@@ -63,7 +73,11 @@ test('a photo from the library is uploaded with the goal', async () => {
   const page = await openDevice(child, { path: 'goal-form' });
 
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, 'Use a photo')]);
-  await fileChooser.setFiles({ name: 'kite.png', mimeType: 'image/png', buffer: await image.png().toBuffer() });
+  await fileChooser.setFiles({
+    name: 'kite.png',
+    mimeType: 'image/png',
+    buffer: await image.png().toBuffer(),
+  });
   await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
   await submitNewGoal(page, 'Kite', 50);
   await expect(getVisibleText(page, '50 coins to go')).toBeVisible();
@@ -84,7 +98,10 @@ test('a parent chips in after entering the PIN', async () => {
 });
 
 test("approving a shared goal asks for the PIN when a sibling's savings are locked", async () => {
-  const { parent, child, sibling, goal } = await createSharedGoalFamily(server, { savedCoins: 50, siblingCoins: 50 });
+  const { parent, child, sibling, goal } = await createSharedGoalFamily(server, {
+    savedCoins: 50,
+    siblingCoins: 50,
+  });
   await updateMember(parent, sibling, { savingsLocked: true });
   await child.post(`/goals/${goal.id}/redeem`);
   server.clock.advanceBy(HOUR_MS);

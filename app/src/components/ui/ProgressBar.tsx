@@ -12,6 +12,7 @@ const AnimatedRect = Animated.createAnimatedComponent(Rect);
 const MARK_PERCENTS = [25, 50, 75];
 const MARK_WIDTH = 0.6;
 const PREVIEW_OPACITY = 0.35;
+const END_MARGIN_PERCENT = 3;
 
 export interface ProgressSegment {
   key: string;
@@ -33,6 +34,13 @@ interface ProgressBarProps {
   color?: string;
   height?: number;
   hasMarks?: boolean;
+}
+
+/** The track's rounded ends would make 1% look empty and 99% look full, so a partial fill stays clear of them. */
+function calculateWidthPercent(amount: number, target: number): number {
+  if (target <= 0 || amount <= 0) return 0;
+  if (amount >= target) return 100;
+  return Math.max(END_MARGIN_PERCENT, Math.min(100 - END_MARGIN_PERCENT, (amount / target) * 100));
 }
 
 /** Reanimated skips the animation when the system asks for reduced motion. */
@@ -60,7 +68,6 @@ export function ProgressBar({
   const { formatPercent } = useLocale();
   const percent = target > 0 ? calculateProgressPercent(value, target) : 0;
   const fillColor = color ?? (percent === 100 ? palette.good : palette.accent);
-  const getWidthPercent = (amount: number) => (target > 0 ? Math.min(100, (amount / target) * 100) : 0);
   const parts = segments ?? [{ key: 'value', value, color: fillColor }];
   // Each fill starts at 0 and ends at its running total, so they are drawn from the longest to the shortest.
   const fills = parts
@@ -83,14 +90,14 @@ export function ProgressBar({
     >
       <Svg width="100%" height={height} viewBox="0 0 100 1" preserveAspectRatio="none">
         <AnimatedFill
-          percent={getWidthPercent(Math.max(value, previewValue))}
+          percent={calculateWidthPercent(Math.max(value, previewValue), target)}
           color={fillColor}
           opacity={PREVIEW_OPACITY}
         />
         {fills.map((fill) => (
           <AnimatedFill
             key={fill.key}
-            percent={getWidthPercent(Math.min(fill.total, previewValue))}
+            percent={calculateWidthPercent(Math.min(fill.total, previewValue), target)}
             color={fill.color}
           />
         ))}

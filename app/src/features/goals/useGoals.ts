@@ -1,4 +1,10 @@
-import { DEFAULT_GOAL_ICON, type Goal, goalEndpoints, type NewGoal } from '@kaurimi/core/api/goals';
+import {
+  DEFAULT_GOAL_ICON,
+  type Goal,
+  type GoalChanges,
+  goalEndpoints,
+  type NewGoal,
+} from '@kaurimi/core/api/goals';
 import { findGoalPart } from '@kaurimi/core/rules/goals';
 import { useMemo } from 'react';
 
@@ -32,16 +38,34 @@ function buildUnsyncedGoal(id: string, input: NewGoal, viewerId: string): Goal {
   };
 }
 
-/** Lists the open goals that the viewer may see, including those created on this device and not yet synced. */
+/** A target that would move coins or change the status is left for the server to confirm. */
+function applyUnsyncedChanges(goal: Goal, changes: GoalChanges): Goal {
+  const {
+    title = goal.title,
+    icon = goal.icon,
+    targetDate = goal.targetDate,
+    target = goal.target,
+  } = changes;
+  const staysActive = goal.status === 'active' && target > goal.saved;
+  return { ...goal, title, icon, targetDate, target: staysActive ? target : goal.target };
+}
+
+/** Lists the open goals that the viewer may see, with the creations and edits that this device has queued. */
 export function useOpenGoals(): Goal[] {
   const { goals, viewer } = useOverview();
   const creations = useUnsyncedInputs(goalEndpoints.create);
+  const updates = useUnsyncedInputs(goalEndpoints.update);
   return useMemo(() => {
     const unsyncedGoals = creations.flatMap(({ body }) =>
       body.id && !goals.some(({ id }) => id === body.id) ? [buildUnsyncedGoal(body.id, body, viewer.id)] : [],
     );
-    return [...goals, ...unsyncedGoals];
-  }, [creations, goals, viewer.id]);
+    return [...goals, ...unsyncedGoals].map((goal) =>
+      updates
+        .filter(({ params }) => params.id === goal.id)
+        .map(({ body }) => body)
+        .reduce(applyUnsyncedChanges, goal),
+    );
+  }, [creations, updates, goals, viewer.id]);
 }
 
 /** Lists a member's open goals in their chosen order. A null `memberId` lists all, grouped by owner. */

@@ -18,7 +18,7 @@ export function ClosedGoalDetails({ goal }: { goal: Goal }) {
   const navigation = useAppNavigation();
   return (
     <ScreenFrame
-      title={goal.title}
+      title={t('goals.detail.title')}
       subtitle={formatSaverNames(goal, useProfiles())}
       footer={
         <ActionButtons

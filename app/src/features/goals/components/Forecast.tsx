@@ -3,6 +3,7 @@ import { buildSavingPlan, FORECAST_HORIZON_YEARS, forecastGoal } from '@kaurimi/
 import { countMissingCoins } from '@kaurimi/core/rules/goals';
 import { useMemo } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { CardHeading } from '@/components/ui/CardHeading';
 import { Separator } from '@/components/ui/Separator';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -33,7 +34,9 @@ export function Forecast({
     <>
       {forecast.type === 'date' ? (
         <>
-          <CardHeading title={t('goals.forecast.around', { date: formatGoalDate(forecast.date) })} />
+          <AppText variant="title" role="heading" aria-level={2}>
+            {t('goals.forecast.around', { date: formatGoalDate(forecast.date) })}
+          </AppText>
           <ForecastSources plan={plan} inflow={forecast} />
         </>
       ) : (

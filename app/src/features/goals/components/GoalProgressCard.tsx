@@ -25,8 +25,11 @@ export function GoalProgressCard({ goal, saver, children }: PropsWithChildren<Go
   return (
     <Card>
       <Row gap="lg">
-        <GoalPicture goal={goal} size={88} />
+        <GoalPicture goal={goal} size={96} />
         <Column gap="xxs" align="flex-start" grow>
+          <AppText variant="heading" role="heading" aria-level={2}>
+            {goal.title}
+          </AppText>
           <PulseOnChange value={goal.saved}>
             <AppText variant="hero" color={missingCoins === 0 ? 'good' : 'text'} maxFontSizeMultiplier={1.5}>
               {formatPercent(calculateProgressPercent(goal.saved, goal.target))}

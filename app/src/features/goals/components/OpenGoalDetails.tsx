@@ -34,7 +34,7 @@ export function OpenGoalDetails({ goal }: { goal: Goal }) {
 
   return (
     <ScreenFrame
-      title={goal.title}
+      title={t('goals.detail.title')}
       subtitle={formatSaverNames(goal, useProfiles())}
       headerActions={
         isMutable &&
@@ -61,8 +61,8 @@ export function OpenGoalDetails({ goal }: { goal: Goal }) {
         {phase === 'reached' && <Notice tone="good" icon="gift" message={t('goals.redeem.hint')} />}
         {phase === 'redeeming' && <RedemptionNotice goal={goal} />}
       </GoalProgressCard>
-      {phase === 'saving' && <TaskDistanceCard goal={goal} saver={saver} />}
       {phase === 'saving' && <ForecastCard goal={goal} saver={saver} />}
+      {phase === 'saving' && <TaskDistanceCard goal={goal} saver={saver} />}
       {isMutable && <GoalOptionsCard goal={goal} saver={saver} />}
       <GoalCelebration goals={[goal]} />
     </ScreenFrame>

@@ -17,7 +17,7 @@ export function QuickDepositButtons({ goal, saver }: GoalSaverProps) {
   const [chosenCoins, setChosenCoins] = useState<number | null>(null);
   const { availableCoins, defaultSource, missingCoins } = useDepositLimits({ goal, saver });
   const amounts = listQuickAmounts(availableCoins[defaultSource], missingCoins);
-  if (amounts.length === 0) return null;
+  if (amounts.length === 0 && chosenCoins === null) return null;
   return (
     <Row gap="sm" align="stretch" wrap>
       {amounts.map(({ type, coins }) => {
@@ -25,7 +25,7 @@ export function QuickDepositButtons({ goal, saver }: GoalSaverProps) {
         return (
           <Button
             key={coins}
-            variant={type === 'finish' ? 'good' : 'outline'}
+            variant="outline"
             icon={type === 'finish' ? 'flag' : 'add'}
             isLarge
             label={label}
