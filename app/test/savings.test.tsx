@@ -117,6 +117,13 @@ describe('Savings', () => {
     expect(screen.queryByLabelText('Number of coins')).not.toBeOnTheScreen();
   });
 
+  test('a deposit into locked savings warns that the coins cannot come out', async () => {
+    child.savingsLocked = true;
+    await openDeposit('5');
+    const sheet = screen.getByLabelText('Put coins into savings');
+    expect(within(sheet).getByText(/none come out until a parent opens the lock/)).toBeVisible();
+  });
+
   describe('after an offline deposit', () => {
     beforeEach(async () => {
       await openDeposit('30');

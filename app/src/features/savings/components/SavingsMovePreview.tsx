@@ -4,6 +4,7 @@ import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
 import { CoinAmount } from '@/components/ui/CoinAmount';
+import { Notice } from '@/components/ui/Notice';
 import { StatTile } from '@/components/ui/StatTile';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';
@@ -22,7 +23,7 @@ export function SavingsMovePreview({ spendable, savings, isChanged }: SavingsMov
     count: calculateMemberInterest({ ...viewer, savings }),
   });
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <AppText variant="captionStrong">{t(isChanged ? 'savings.move.after' : 'savings.move.before')}</AppText>
       <Row gap="sm" align="stretch" wrap>
         <StatTile label={t('common.bucket.spendable')} tone="warning">
@@ -36,6 +37,9 @@ export function SavingsMovePreview({ spendable, savings, isChanged }: SavingsMov
           <CoinAmount coins={savings} variant="heading" />
         </StatTile>
       </Row>
+      {viewer.savingsLocked && (
+        <Notice tone="warning" icon="lock-closed" message={t('savings.balance.lockedHint')} />
+      )}
     </Column>
   );
 }

@@ -47,6 +47,16 @@ export function SavingsSettingsForm({ member }: { member: Member }) {
         )}
       </Card>
       <Card title={t('savings.interest.title')}>
+        <ChoiceGroup
+          label={t('savings.settings.period')}
+          choices={interestPeriodSchema.options.map((value) => ({
+            value,
+            label: t(`savings.settings.${value}`),
+          }))}
+          hint={t(`savings.settings.${interestPeriod.value}Hint`)}
+          value={interestPeriod.value}
+          onChange={interestPeriod.onChange}
+        />
         <TextField
           control={control}
           name="interestRatePct"
@@ -62,16 +72,6 @@ export function SavingsSettingsForm({ member }: { member: Member }) {
             period={interestPeriod.value}
           />
         ) : null}
-        <ChoiceGroup
-          label={t('savings.settings.period')}
-          choices={interestPeriodSchema.options.map((value) => ({
-            value,
-            label: t(`savings.settings.${value}`),
-          }))}
-          hint={t(`savings.settings.${interestPeriod.value}Hint`)}
-          value={interestPeriod.value}
-          onChange={interestPeriod.onChange}
-        />
         <SwitchRow
           label={t('savings.settings.interestOnGoals')}
           hint={t('savings.settings.interestOnGoalsHint')}
