@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 
+import { createPushStandIn } from '../../dev/app/pushStandIn';
 import { createMemoryBackend } from './support/memoryBackend';
 import { buildPage, NOW } from './support/records';
 import { NEW_USER, pressControl, renderApp } from './support/renderApp';
@@ -86,49 +87,46 @@ describe('Inbox', () => {
 });
 
 describe('push', () => {
-  function createPushService(pushToken) {
-    return { register: jest.fn(async () => pushToken), onReceive: jest.fn(() => () => {}) };
-  }
-
   const renderSettings = (push = undefined) => renderApp(backend, backend.child, { path: 'settings', push });
 
   test('the token is stored on the server', async () => {
-    await renderSettings(createPushService('abc'));
+    const push = createPushStandIn();
+    await renderSettings(push);
     await screen.findByText('Push notifications are on for this device.');
     expect(listCallBodies(notificationEndpoints.registerDevice)).toEqual([
-      { pushToken: 'abc', platform: Platform.OS },
+      { pushToken: await push.register(), platform: Platform.OS },
     ]);
   });
 
   test('a user without a family is not asked for permission', async () => {
-    const push = createPushService('abc');
+    const push = createPushStandIn();
+    const register = jest.spyOn(push, 'register');
     await renderApp(backend, NEW_USER, { path: 'create-family', push });
     await screen.findByLabelText('Family name');
-    expect(push.register).not.toHaveBeenCalled();
+    expect(register).not.toHaveBeenCalled();
   });
 
   test('a received push refetches the inbox', async () => {
-    const push = createPushService('abc');
+    const push = createPushStandIn();
     await renderApp(backend, backend.child, { path: 'inbox', push });
     await screen.findByText('Message 12');
     notifications.unshift(buildNotification('13'));
-    const [handlePush] = push.onReceive.mock.lastCall;
-    await act(async () => handlePush({ title: 'Tasks', body: 'Message 13' }));
+    await act(async () => push.deliver({ title: 'Tasks', body: 'Message 13' }));
     expect(await screen.findByText('Message 13')).toBeVisible();
   });
 
   test("with permission denied, Settings opens the phone's settings", async () => {
     jest.mocked(openSettings).mockResolvedValue();
-    await renderSettings(createPushService(null));
+    await renderSettings(createPushStandIn({ isPermissionGranted: false }));
     await pressControl('Open phone settings');
     expect(openSettings).toHaveBeenCalled();
   });
 
   test('checking again picks up a permission that was granted later', async () => {
-    const push = createPushService(null);
+    const push = createPushStandIn({ isPermissionGranted: false });
     await renderSettings(push);
     await screen.findByText('Push notifications are off on this device');
-    push.register.mockResolvedValue('abc');
+    jest.spyOn(push, 'register').mockResolvedValue('abc');
     await pressControl('Check again');
     expect(await screen.findByText('Push notifications are on for this device.')).toBeVisible();
   });
