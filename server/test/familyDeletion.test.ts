@@ -4,7 +4,8 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { createLinkCode, linkRelative } from '../../test/support/community';
 import { dumpDatabaseText } from '../../test/support/databaseText';
 import { createFamily, earnCoins, signIn, updateMember } from '../../test/support/families';
-import { addConfirmedAdult, deleteFamily, joinWithCode, uploadAvatar } from '../../test/support/members';
+import { addConfirmedAdult, deleteFamily, joinWithCode } from '../../test/support/members';
+import { uploadPhoto } from '../../test/support/photos';
 import { setUpTestServer } from '../../test/support/testServer';
 
 const server = setUpTestServer({ variables: { LOG_LEVEL: 'silent' } });
@@ -71,7 +72,7 @@ test('another adult can join a new family before the purge', async () => {
 test("the purge leaves another family's records and photos", async () => {
   const { parent, child } = await createFamily(server);
   await earnCoins(parent, child, 50);
-  const { avatarUrl } = await updateMember(parent, child, { avatarPhotoId: (await uploadAvatar(parent)).id });
+  const { avatarUrl } = await updateMember(parent, child, { avatarPhotoId: (await uploadPhoto(parent)).id });
   await deleteFamily((await createFamily(server)).parent);
   server.clock.advanceBy(DAY_MS);
   await server.runJobs();
@@ -81,7 +82,7 @@ test("the purge leaves another family's records and photos", async () => {
 
 test('a purge that fails on the photos is finished by the next run', async () => {
   const { family, parent } = await createFamily(server);
-  const photo = await uploadAvatar(parent);
+  const photo = await uploadPhoto(parent);
   await deleteFamily(parent);
   server.clock.advanceBy(DAY_MS);
   const { photoStorage } = server.runtime.services;

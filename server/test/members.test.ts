@@ -9,7 +9,8 @@ import {
   unlockPin,
   updateMember,
 } from '../../test/support/families';
-import { addConfirmedAdult, joinWithCode, setParentRights, uploadAvatar } from '../../test/support/members';
+import { addConfirmedAdult, joinWithCode, setParentRights } from '../../test/support/members';
+import { uploadPhoto } from '../../test/support/photos';
 import { countOutcomes } from '../../test/support/spending';
 import { setUpTestServer, startTestServer } from '../../test/support/testServer';
 
@@ -102,7 +103,7 @@ describe('the member limit', () => {
 describe('avatars', () => {
   test('an avatar outlives the expiry of unattached uploads', async () => {
     const { parent, child } = await createFamily(server);
-    const photo = await uploadAvatar(parent);
+    const photo = await uploadPhoto(parent);
     const { avatarUrl } = await parent.post('/members', { ...NEW_CHILD, avatarPhotoId: photo.id });
     server.clock.setTime('2027-04-15T10:00:00Z');
     await server.runJobs();
@@ -111,15 +112,15 @@ describe('avatars', () => {
 
   test('a replaced avatar is no longer served', async () => {
     const { parent, child } = await createFamily(server);
-    const firstPhoto = await uploadAvatar(parent);
+    const firstPhoto = await uploadPhoto(parent);
     await updateMember(parent, child, { avatarPhotoId: firstPhoto.id });
-    await updateMember(parent, child, { avatarPhotoId: (await uploadAvatar(parent)).id });
+    await updateMember(parent, child, { avatarPhotoId: (await uploadPhoto(parent)).id });
     await expect(parent.get(firstPhoto.url)).rejects.toMatchObject({ code: 'not_found' });
   });
 
   test('a rename keeps the avatar', async () => {
     const { parent, child } = await createFamily(server);
-    const photo = await uploadAvatar(parent);
+    const photo = await uploadPhoto(parent);
     await updateMember(parent, child, { avatarPhotoId: photo.id });
     expect(await updateMember(parent, child, { name: 'Amelia' })).toMatchObject({
       name: 'Amelia',
@@ -129,7 +130,7 @@ describe('avatars', () => {
 
   test("another family's photo is refused as an avatar", async () => {
     const { parent, child } = await createFamily(server);
-    const foreignPhoto = await uploadAvatar((await createFamily(server, { childNames: [] })).parent);
+    const foreignPhoto = await uploadPhoto((await createFamily(server, { childNames: [] })).parent);
     await expect(updateMember(parent, child, { avatarPhotoId: foreignPhoto.id })).rejects.toMatchObject({
       code: 'photo_unavailable',
     });

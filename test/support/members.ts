@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 import { addMember, confirmEmail, unlockPin } from './families';
 import { createHttpClient } from './httpClient';
 
@@ -27,16 +25,4 @@ export async function deleteFamily(parent) {
 export async function joinWithCode(server, inviteCode, platform = undefined) {
   const { token } = await createHttpClient(server.url).post('/auth/join', { inviteCode, platform });
   return createHttpClient(server.url, token);
-}
-
-export function createAvatarImage() {
-  return sharp({ create: { width: 64, height: 64, channels: 3, background: 'orange' } })
-    .png()
-    .toBuffer();
-}
-
-export async function uploadAvatar(client) {
-  const formData = new FormData();
-  formData.append('photo', new Blob([await createAvatarImage()]), 'avatar.png');
-  return client.post('/photos', formData);
 }

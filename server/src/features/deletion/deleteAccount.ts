@@ -7,6 +7,7 @@ import { assertPinUnlocked } from '../../context/guards';
 import type { SessionWriteContext, TransactionContext } from '../../context/types';
 import { removeMember } from '../members/removeMember';
 import { replaceAlias } from './replaceAlias';
+import type { UserAliasTable } from './tables';
 
 /** Lists the user's aliases and locks their families, in id order so that two deletions cannot deadlock. */
 function lockAliases({ db }: TransactionContext, userId: string) {
@@ -22,10 +23,34 @@ function lockAliases({ db }: TransactionContext, userId: string) {
     .execute();
 }
 
+/**
+ * Expires the photos of the member's own goals, and their uploads that already had an expiry. An upload that
+ * another record still uses, such as a child's avatar, has none and is kept.
+ */
+async function expireMemberPhotos(
+  { db, nowIso }: TransactionContext,
+  { familyId, sourceId }: UserAliasTable,
+): Promise<void> {
+  const goalPhotoIds = db
+    .selectFrom('goals')
+    .select('photoId')
+    .where('familyId', '=', familyId)
+    .where('memberId', '=', sourceId);
+  await db
+    .updateTable('photos')
+    .set({ expiresAt: nowIso })
+    .where('familyId', '=', familyId)
+    .where((eb) =>
+      eb.or([eb('id', 'in', goalPhotoIds), eb('uploadedBy', '=', sourceId).and('expiresAt', '>', nowIso)]),
+    )
+    .execute();
+}
+
 /** The user must no longer be a member. Their sessions, family links and aliases go by cascade. */
 export async function deleteUser(context: TransactionContext, userId: string): Promise<void> {
   for (const alias of await lockAliases(context, userId)) {
     await replaceAlias(context, alias, getTranslator(alias.language)('settings.deletedAccountName'));
+    await expireMemberPhotos(context, alias);
     context.changedFamilyIds.add(alias.familyId);
   }
   const user = await context.db

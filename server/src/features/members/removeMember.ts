@@ -27,5 +27,6 @@ export async function removeMember(context: MemberWriteContext, member: MemberRo
   await removeMemberFromTasks(context, member);
   await replaceAvatar(context, member, null);
   await revokeAccess(context, [member]);
+  await context.db.deleteFrom('notifications').where('memberId', '=', member.id).execute();
   await updateMember(context, member, { birthday: null, removedAt: context.nowIso });
 }
