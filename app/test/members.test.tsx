@@ -12,10 +12,19 @@ import { fillField, pressControl, renderApp } from './support/renderApp';
 
 // The image picker and the file system are native modules.
 jest.mock('@/lib/photos/preparePhoto', () => ({ pickLibraryPhoto: jest.fn() }));
-jest.mock('@/lib/photos/photoFiles', () => ({ createPhotoFormData: async () => new FormData(), deletePhotoFile: jest.fn() }));
+jest.mock('@/lib/photos/photoFiles', () => ({
+  createPhotoFormData: async () => new FormData(),
+  deletePhotoFile: jest.fn(),
+}));
 
 const PHOTO = { id: '0199a8f2-7c1e-7b55-9d3a-4c1f2e6b8a10', uri: 'file:///photo.jpg' };
-const SESSION = { id: '0199a8f2-7c1e-7b55-9d3a-4c1f2e6b8a11', platform: 'android', createdAt: NOW, lastUsedAt: NOW, isCurrent: false };
+const SESSION = {
+  id: '0199a8f2-7c1e-7b55-9d3a-4c1f2e6b8a11',
+  platform: 'android',
+  createdAt: NOW,
+  lastUsedAt: NOW,
+  isCurrent: false,
+};
 
 let backend;
 beforeEach(() => {
@@ -125,7 +134,10 @@ describe("a member's screen", () => {
   });
 
   test('a device is signed out after a confirmation', async () => {
-    backend.handle(memberEndpoints.revokeSession, () => void backend.handle(memberEndpoints.listSessions, () => buildPage([])));
+    backend.handle(
+      memberEndpoints.revokeSession,
+      () => void backend.handle(memberEndpoints.listSessions, () => buildPage([])),
+    );
     await renderMemberScreen(backend.child);
     await pressControl('Sign out: Android device');
     await pressControl('Sign out');

@@ -50,7 +50,9 @@ test.each([
   await renderApp(backend, backend.parent, { path: 'family-settings' });
   await pressControl(saveLabel);
   await waitFor(() =>
-    expect(backend.listCalls(settingsEndpoints.updateFamily)).toMatchObject([{ body: { coinRate: 123456.125 } }]),
+    expect(backend.listCalls(settingsEndpoints.updateFamily)).toMatchObject([
+      { body: { coinRate: 123456.125 } },
+    ]),
   );
 });
 

@@ -1,9 +1,9 @@
 import type { Member } from '@kaurimi/core/api/members';
 
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { SettingsLink } from './SettingsLink';
 
 function joinSummaryParts(parts: (string | false)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -29,15 +29,16 @@ export function MemberRuleLinks({ member }: { member: Member }) {
   ]);
   return (
     <>
-      <ListRow
-        leading={<IconTile icon="trending-up" tone="good" size={40} />}
+      <SettingsLink
+        icon="trending-up"
+        tone="good"
         title={t('members.links.savings')}
         subtitle={savingsSummary}
         accessibilityLabel={[name, t('members.links.savings'), savingsSummary].join(', ')}
         onPress={() => navigation.navigate('SavingsSettings', { memberId })}
       />
-      <ListRow
-        leading={<IconTile icon="speedometer" size={40} />}
+      <SettingsLink
+        icon="speedometer"
         title={t('members.links.limits')}
         subtitle={limitsSummary}
         accessibilityLabel={[name, t('members.links.limits'), limitsSummary].join(', ')}

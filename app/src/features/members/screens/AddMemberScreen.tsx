@@ -32,6 +32,9 @@ export function AddMemberScreen() {
       <Card title={t('members.invite.heading', { name })} trailing={<Avatar member={addedMember} />}>
         <InviteCodePanel member={addedMember} inviteCode={addedMember.inviteCode} />
       </Card>
+      {addedMember.role === 'child' && (
+        <Notice tone="neutral" message={t('members.add.noDevice', { name })} />
+      )}
     </ScreenFrame>
   );
 }

@@ -1,8 +1,7 @@
 import { Card } from '@/components/ui/Card';
+import { SettingsLink } from '@/features/members/components/SettingsLink';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-
-import { SettingsLink } from './SettingsLink';
 
 export function DeletionLinksCard({ canDeleteFamily }: { canDeleteFamily: boolean }) {
   const { t } = useLocale();

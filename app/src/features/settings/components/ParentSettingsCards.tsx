@@ -1,10 +1,10 @@
 import { Card } from '@/components/ui/Card';
+import { SettingsLink } from '@/features/members/components/SettingsLink';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { formatTimeZone } from '../searchTimeZones';
-import { SettingsLink } from './SettingsLink';
 
 export function ParentSettingsCards() {
   const { t, formatMoney, formatNumber } = useLocale();

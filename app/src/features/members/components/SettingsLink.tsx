@@ -8,6 +8,7 @@ interface SettingsLinkProps {
   tone?: Tone;
   title: string;
   subtitle?: string;
+  accessibilityLabel?: string;
   onPress(): void;
 }
 
