@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { familyLinkEndpoints, familyLinkRefusals, relativeEndpoints } from '@kaurimi/core/api/familyLinks';
 import { refusals } from '@kaurimi/core/api/refusals';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { createMemoryBackend } from './support/memoryBackend';
 import { buildPage, NOW, TODAY } from './support/records';
@@ -104,9 +104,14 @@ describe('a relative with no family', () => {
     await fillField('Message (optional)', 'Well done');
   }
 
+  // By label: a role query would also match the visible text of the member row's button.
+  function submitGiftForm() {
+    return userEvent.press(screen.getByLabelText('Send gift'));
+  }
+
   test('sends a gift, which waits for a parent', async () => {
     await fillGiftForm();
-    await pressControl('Send gift');
+    await submitGiftForm();
     expect(await screen.findByText('Waiting for a parent')).toBeOnTheScreen();
     expect(gifts).toMatchObject([{ memberId: backend.child.id, coins: 25, message: 'Well done' }]);
   });
@@ -114,14 +119,14 @@ describe('a relative with no family', () => {
   test('sees a gift sent offline as pending sync', async () => {
     await fillGiftForm();
     backend.isReachable = false;
-    await pressControl('Send gift');
+    await submitGiftForm();
     expect(await screen.findByText('Pending sync')).toBeOnTheScreen();
   });
 
   test('keeps the typed message when a gift is refused', async () => {
     backend.refuse(relativeEndpoints.sendGift, familyLinkRefusals.receiverNotPremium);
     await fillGiftForm();
-    await pressControl('Send gift');
+    await submitGiftForm();
     await screen.findByText(/This family needs Premium/);
     expect(screen.getByLabelText('Message (optional)')).toHaveDisplayValue('Well done');
   });

@@ -1,6 +1,7 @@
 import {
   type FamilyLink,
   familyLinkRefusals,
+  type IssuedFamilyLink,
   MAX_LINKS_PER_FAMILY,
   type NewFamilyLink,
 } from '@kaurimi/core/api/familyLinks';
@@ -48,7 +49,7 @@ export async function listLinks(context: FamilyContext): Promise<FamilyLink[]> {
 export async function createLink(
   context: FamilyWriteContext,
   input: NewFamilyLink,
-): Promise<FamilyLink & { code: string }> {
+): Promise<IssuedFamilyLink> {
   assertPremium(context);
   const members = [...new Set(input.memberIds)].map((id) => getMember(context, id));
   const existingLinks = await listLinks(context);

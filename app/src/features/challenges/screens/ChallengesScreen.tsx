@@ -61,10 +61,10 @@ function ChallengeList() {
         )
       }
     >
-      <LapsedNotice />
+      {(!isPremium || unsyncedChallenges.length > 0) && (<><LapsedNotice />
       {unsyncedChallenges.map((challenge) => (
         <UnsyncedChallengeCard key={challenge.id} challenge={challenge} />
-      ))}
+      ))}</>)}
     </ListFrame>
   );
 }

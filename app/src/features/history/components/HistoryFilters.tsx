@@ -11,7 +11,7 @@ import { useLocale } from '@/lib/i18n/useLocale';
 import { DateRangeForm } from './DateRangeForm';
 import { MemberFilter } from './MemberFilter';
 
-interface HistoryFiltersProps {
+export interface HistoryFiltersProps {
   filter: TransactionFilter;
   onChange(filter: TransactionFilter): void;
 }

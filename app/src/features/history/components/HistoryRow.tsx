@@ -2,11 +2,13 @@ import type { HistoryEntry, TransactionKind } from '@kaurimi/core/api/transactio
 import { describeTransaction } from '@kaurimi/core/rules/describeTransaction';
 import { memo } from 'react';
 
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
 import { CoinAmount } from '@/components/ui/CoinAmount';
-import type { IconName } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
+import { Touchable } from '@/components/ui/Touchable';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -37,20 +39,40 @@ export const HistoryRow = memo(function HistoryRow({ entry, showsMemberName }: H
   const description = describeTransaction(entry, t);
   const bucket = t(`common.bucket.${entry.bucket}`);
   const account = showsMemberName ? t('history.memberBucket', { name: entry.memberName, bucket }) : bucket;
-  const spokenParts = [note, description, account, t('common.coins', { count: coins })];
-  const openReceipt = () => navigation.navigate('Receipt', { requestId: entry.causeId });
+  const hasReceipt = entry.causeType === 'completion';
+
+  // Not a ListRow: its trailing column would leave too little width for the description on a small phone.
+  const content = (
+    <Row align="flex-start">
+      <IconTile icon={KIND_ICONS[entry.kind]} size={36} tone={isCredit ? 'good' : 'warning'} />
+      <Column gap="xxs" grow>
+        <Row align="flex-start" justify="space-between">
+          <AppText variant="bodyStrong">{note || description}</AppText>
+          <CoinAmount coins={coins} color={isCredit ? 'good' : 'text'} isSigned />
+        </Row>
+        <Row>
+          <Column gap="xxs" grow>
+            {note ? (
+              <AppText variant="caption" color="secondary">
+                {description}
+              </AppText>
+            ) : null}
+            <AppText variant="label" color="muted">
+              {account}
+            </AppText>
+          </Column>
+          {hasReceipt && <Icon name="chevron-forward" color="muted" size={18} />}
+        </Row>
+      </Column>
+    </Row>
+  );
+  if (!hasReceipt) return content;
   return (
-    <ListRow
-      leading={<IconTile icon={KIND_ICONS[entry.kind]} size={36} tone={isCredit ? 'good' : 'warning'} />}
-      title={note || description}
-      subtitle={note ? description : undefined}
-      trailing={<CoinAmount coins={coins} color={isCredit ? 'good' : 'text'} isSigned />}
-      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
-      onPress={entry.causeType === 'completion' ? openReceipt : undefined}
+    <Touchable
+      label={[note, description, account, t('common.coins', { count: coins })].join(', ')}
+      onPress={() => navigation.navigate('Receipt', { requestId: entry.causeId })}
     >
-      <AppText variant="label" color="muted">
-        {account}
-      </AppText>
-    </ListRow>
+      {content}
+    </Touchable>
   );
 });

@@ -2,12 +2,12 @@ import type { TransactionFilter } from '@kaurimi/core/api/transactions';
 import { useState } from 'react';
 
 import { ListFrame } from '@/components/layout/ListFrame';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryBoundary';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';
 import type { ScreenProps } from '@/navigation/types';
 
+import { EmptyHistoryCard } from '../components/EmptyHistoryCard';
 import { HistoryDayCard } from '../components/HistoryDayCard';
 import { HistoryFilters } from '../components/HistoryFilters';
 import { NextPageButton } from '../components/NextPageButton';
@@ -24,24 +24,6 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
     if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
   }
 
-  function renderEmptyState() {
-    if (!days) return <QueryFallback query={query} />;
-    if (!filter.kind && !filter.from && !filter.to) {
-      return <EmptyState icon="time" title={t('history.empty.title')} message={t('history.empty.message')} />;
-    }
-    return (
-      <EmptyState
-        icon="search"
-        title={t('history.noMatch.title')}
-        message={t('history.noMatch.message')}
-        action={{
-          label: t('history.noMatch.clear'),
-          onPress: () => setFilter({ memberId: filter.memberId }),
-        }}
-      />
-    );
-  }
-
   return (
     <ListFrame
       title={t('navigation.links.History')}
@@ -49,7 +31,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
       items={days}
       getItemKey={(day) => day.date}
       renderItem={({ item }) => <HistoryDayCard day={item} showsMemberNames={showsMemberNames} />}
-      emptyState={renderEmptyState()}
+      emptyState={days ? <EmptyHistoryCard filter={filter} onChange={setFilter} /> : <QueryFallback query={query} />}
       afterItems={<NextPageButton query={query} />}
       onEndReached={loadNextPage}
     >
