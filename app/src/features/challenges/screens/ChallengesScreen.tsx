@@ -61,10 +61,14 @@ function ChallengeList() {
         )
       }
     >
-      {(!isPremium || unsyncedChallenges.length > 0) && (<><LapsedNotice />
-      {unsyncedChallenges.map((challenge) => (
-        <UnsyncedChallengeCard key={challenge.id} challenge={challenge} />
-      ))}</>)}
+      {(!isPremium || unsyncedChallenges.length > 0) && (
+        <>
+          <LapsedNotice />
+          {unsyncedChallenges.map((challenge) => (
+            <UnsyncedChallengeCard key={challenge.id} challenge={challenge} />
+          ))}
+        </>
+      )}
     </ListFrame>
   );
 }

@@ -11,18 +11,24 @@ import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useServerCall } from '@/features/auth/useServerCall';
+import { CheckboxChips } from '@/features/taskEditor/components/CheckboxChips';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useProfiles } from '@/lib/session/useOverview';
-
-import { MemberCheckboxes } from './MemberCheckboxes';
 
 export function NewLinkForm({ onCreated }: { onCreated(link: IssuedFamilyLink): void }) {
   const { t } = useLocale();
   const callServer = useServerCall();
-  const children = useProfiles().filter(({ role }) => role === 'child');
+  const profiles = useProfiles();
+  const memberChoices = profiles.map((profile) => ({
+    value: profile.id,
+    label: profile.name,
+    leading: <Avatar member={profile} size={24} />,
+  }));
+  const children = profiles.filter(({ role }) => role === 'child');
   const form = useSchemaForm(familyLinkEndpoints.create.body, {
     relativeName: '',
     memberIds: children.map(({ id }) => id),
@@ -55,9 +61,10 @@ export function NewLinkForm({ onCreated }: { onCreated(link: IssuedFamilyLink): 
           hint={t('familyLinks.form.nameHint')}
           autoCapitalize="words"
         />
-        <MemberCheckboxes
+        <CheckboxChips
           label={t('familyLinks.form.members')}
-          memberIds={memberIds.field.value}
+          choices={memberChoices}
+          values={memberIds.field.value}
           onChange={memberIds.field.onChange}
           error={memberIds.fieldState.error?.message}
         />

@@ -31,7 +31,9 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
       items={days}
       getItemKey={(day) => day.date}
       renderItem={({ item }) => <HistoryDayCard day={item} showsMemberNames={showsMemberNames} />}
-      emptyState={days ? <EmptyHistoryCard filter={filter} onChange={setFilter} /> : <QueryFallback query={query} />}
+      emptyState={
+        days ? <EmptyHistoryCard filter={filter} onChange={setFilter} /> : <QueryFallback query={query} />
+      }
       afterItems={<NextPageButton query={query} />}
       onEndReached={loadNextPage}
     >
