@@ -171,3 +171,13 @@ test("a holiday pause from Home hides the child's tasks until it is resumed", as
   await tapButton(parentPage, 'Resume tasks');
   await expect(childPage.getByRole('button', { name: 'Done: Feed the cat' })).toBeVisible();
 });
+
+test("the amount owed leaves out a parent's chip-in, which cannot be cashed out", async () => {
+  const { parent, child } = await createFamily(server);
+  await giveCoins(parent, child, 30);
+  const goal = await child.post('/goals', { title: 'Kite', target: 100 });
+  await parent.post(`/goals/${goal.id}/chip-in`, { coins: 50 });
+  const page = await openDevice(parent);
+  await expect(page.getByRole('group', { name: 'If everyone cashed out' })).toContainText('$3.00');
+  expect(await listAccessibilityViolations(page)).toEqual([]);
+});

@@ -50,7 +50,7 @@ export function ApprovalForm({ request, member, onDecided, onReject }: ApprovalF
           control={control}
           name="coins"
           label={t('taskEditor.form.reward')}
-          hint={t('taskEditor.form.rewardValue', { money: formatCoinValue(coins, family) })}
+          hint={t('tasks.moneyValue', { money: formatCoinValue(coins, family) })}
           inputMode="numeric"
           selectTextOnFocus
         />

@@ -18,10 +18,8 @@ function calculateTotalCoins({ spendable, held, savings, goalBalance }: Member):
 
 export function FamilyBalancesCard() {
   const { t, formatCoinValue } = useLocale();
-  const { family, members, goals } = useOverview();
-  // A parent's chip-in is cancelled if it leaves its goal, so it can never be cashed out.
-  const chipInCoins = goals.reduce((sum, goal) => sum + goal.chipInCoins, 0);
-  const owedCoins = members.reduce((sum, member) => sum + calculateTotalCoins(member), 0) - chipInCoins;
+  const { family, members } = useOverview();
+  const owedCoins = members.reduce((sum, member) => sum + calculateTotalCoins(member), 0);
   const earners = members.filter((member) => !member.hasParentRights);
   const parents = members.filter((member) => member.hasParentRights);
   return (

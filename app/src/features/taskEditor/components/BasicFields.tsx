@@ -22,7 +22,7 @@ export function BasicFields({ control }: TaskFieldsProps) {
         label={t('taskEditor.form.reward')}
         hint={
           reward
-            ? t('taskEditor.form.rewardValue', { money: formatCoinValue(reward, family) })
+            ? t('tasks.moneyValue', { money: formatCoinValue(reward, family) })
             : t('taskEditor.form.rewardRange', { limit: MAX_REWARD })
         }
         inputMode="numeric"
