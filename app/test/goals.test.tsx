@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { goalEndpoints, goalRefusals } from '@kaurimi/core/api/goals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createMemoryBackend } from './support/memoryBackend';
 import { buildMember, buildPage, buildTask, NOW } from './support/records';
@@ -141,6 +141,24 @@ describe('the Goal screen', () => {
     expect(screen.getByLabelText('25 coins')).toBeOnTheScreen();
   });
 
+  test('takes coins out while savings are unlocked', async () => {
+    backend.handle(goalEndpoints.withdraw, () => buildGoal());
+    await openGoal({ saved: 50 });
+    await pressControl('Take coins out');
+    await pressControl('All 50', 'radio');
+    await pressControl('Move to savings');
+    await expectOneCall(goalEndpoints.withdraw, { coins: 50 });
+  });
+
+  test('adds auto-saved coins to the forecast as soon as the goal is starred', async () => {
+    backend.handle(goalEndpoints.getPace, () => ({ ...NO_PACE, weeklyAutoSaved: 100 }));
+    await openGoal();
+    await screen.findByText('No date yet');
+    backend.isReachable = false;
+    await pressControl('Star this goal', 'switch');
+    expect(await screen.findByText('Around March 15')).toBeOnTheScreen();
+  });
+
   test('shows the way out as locked while savings are locked', async () => {
     backend.child.savingsLocked = true;
     await openGoal({ saved: 50 });
@@ -187,7 +205,8 @@ describe('adding coins', () => {
     await openGoal();
     await pressControl('Add coins');
     await fillField('How many coins?', '41');
-    await pressControl('Add coins');
+    // The screen's button and the sheet's have the same name, and the sheet renders last.
+    await userEvent.press(screen.getAllByRole('button', { name: 'Add coins' }).at(-1));
     expect(await screen.findByText('That’s too many. Coins available: 40.')).toBeOnTheScreen();
   });
 

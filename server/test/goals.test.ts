@@ -17,12 +17,9 @@ async function uploadPhoto(member) {
   return member.post('/photos', formData);
 }
 
-async function countReachedNotifications(parent) {
-  const rows = await server.query(
-    `select from notifications where member_id = $1 and message_key = 'goals.notifications.reachedBy'`,
-    [parent.id],
-  );
-  return rows.length;
+async function countNotifications(member, messageKey) {
+  const statement = 'select from notifications where member_id = $1 and message_key = $2';
+  return (await server.query(statement, [member.id, messageKey])).length;
 }
 
 describe('creating and listing', () => {
@@ -74,6 +71,12 @@ describe('creating and listing', () => {
     const { parent, sibling } = await createGoalFamily(server);
     await createGoal(sibling, { title: 'Ball' });
     expect((await parent.get('/home')).overview.goals).toMatchObject([{ title: 'Bike' }, { title: 'Ball' }]);
+  });
+
+  test("a parent's list has every child's goals, newest first", async () => {
+    const { parent, sibling } = await createGoalFamily(server);
+    await createGoal(sibling, { title: 'Ball' });
+    expect((await parent.get('/goals')).items).toMatchObject([{ title: 'Ball' }, { title: 'Bike' }]);
   });
 
   test("a sibling's lists leave out a goal that is not shared", async () => {
@@ -140,6 +143,15 @@ describe('filling', () => {
     expect(await getViewer(child)).toMatchObject({ spendable: 70, goalBalance: 30 });
   });
 
+  test('interest that is already due is paid on the savings before a deposit', async () => {
+    const { parent, child, goal } = await createGoalFamily(server);
+    await updateMember(parent, child, { interestRatePct: 10, interestPeriod: 'weekly' });
+    await child.post('/savings/deposit', { coins: 100 });
+    server.clock.setTime('2027-03-08T10:00:00Z');
+    await depositCoins(child, goal, 100, 'savings');
+    expect(await getViewer(child)).toMatchObject({ savings: 10, goalBalance: 100 });
+  });
+
   test('a deposit above the balance is refused', async () => {
     const { child, goal } = await createGoalFamily(server, { target: 500 });
     await expect(depositCoins(child, goal, 101)).rejects.toMatchObject({ code: 'insufficient_balance' });
@@ -170,7 +182,7 @@ describe('reaching', () => {
     const { parent, child, goal } = await createGoalFamily(server, { savedCoins: 100 });
     await withdrawCoins(child, goal, 1);
     await depositCoins(child, goal, 1, 'savings');
-    expect(await countReachedNotifications(parent)).toBe(1);
+    expect(await countNotifications(parent, 'goals.notifications.reachedBy')).toBe(1);
   });
 
   test('a refilled goal stays celebrated', async () => {
@@ -217,6 +229,12 @@ describe('coins that leave a goal', () => {
     const { child, goal } = await createGoalFamily(server, { savedCoins: 80 });
     expect(await child.post(`/goals/${goal.id}/close`)).toMatchObject({ saved: 0, status: 'closed' });
     expect(await getViewer(child)).toMatchObject({ spendable: 20, savings: 80, goalBalance: 0 });
+  });
+
+  test('a child is told when a parent closes their goal', async () => {
+    const { parent, child, goal } = await createGoalFamily(server);
+    await parent.post(`/goals/${goal.id}/close`);
+    expect(await countNotifications(child, 'goals.notifications.closed')).toBe(1);
   });
 
   test('a closed goal takes no deposit', async () => {

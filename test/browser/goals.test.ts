@@ -86,6 +86,17 @@ test('a photo from the library is uploaded with the goal', async () => {
   expect((await child.request('GET', goal.photoUrl)).headers.get('content-type')).toBe('image/jpeg');
 });
 
+test('closing a goal returns to the previous screen and moves its coins to savings', async () => {
+  const { child } = await createGoalFamily(server, { savedCoins: 30 });
+  const page = await openDevice(child, { path: 'goals' });
+  await page.getByRole('button', { name: /^Bike,/ }).click();
+  await tapButton(page, 'Close this goal');
+  await tapButton(page, 'Close goal');
+  await expect(getVisibleText(page, 'No goal right now')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Savings, 30 coins/ })).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('a parent chips in after entering the PIN', async () => {
   const { parent, goal } = await createGoalFamily(server);
   server.clock.advanceBy(HOUR_MS);

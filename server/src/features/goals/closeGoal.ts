@@ -4,6 +4,7 @@ import { assertMayReturnCoins, assertOwnerOrParent } from './guards';
 import { getChipInCoins, postChipIn, returnToSavings } from './postings';
 import { removeStars } from './preferences';
 import { updateGoalRow } from './queries';
+import { notifyOtherSavers } from './reachedState';
 import type { GoalRow } from './tables';
 
 /** Returns each part to its member's savings and cancels the chip-in. */
@@ -19,4 +20,5 @@ export async function closeGoalAsViewer(context: MemberWriteContext, goal: GoalR
   assertOwnerOrParent(context, goal);
   assertMayReturnCoins(context, goal.parts);
   await closeGoal(context, goal);
+  notifyOtherSavers(context, goal, { messageKey: 'goals.notifications.closed' });
 }

@@ -5,6 +5,7 @@ import type { MemberWriteContext } from '../../context/types';
 import { buildPage } from '../../db/pagination';
 import { defineRoute } from '../../http/route';
 import { serializeRequest } from '../requests/serializeRequest';
+import { payDuePeriods } from '../savings/scheduledPayments';
 import type { Feature } from '../types';
 import { closeGoalAsViewer } from './closeGoal';
 import { createGoal } from './createGoal';
@@ -26,6 +27,8 @@ async function changeGoal(
   goalId: string,
   applyChange: (goal: GoalRow) => Promise<void> | void,
 ): Promise<Goal> {
+  // Interest that is already due applies to the balances before this change.
+  await payDuePeriods(context);
   await applyChange(await getMutableGoal(context, goalId));
   return serializeGoal(context, await refreshGoal(context, goalId));
 }

@@ -3,10 +3,9 @@ import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
 import { countMissingCoins, findGoalPart } from '@kaurimi/core/rules/goals';
 
 import type { MemberWriteContext } from '../../context/types';
-import { notifyMembers } from '../notifications/notifyMembers';
 import { getSaver } from './guards';
 import { getChipInCoins, postChipIn, postMove, returnToSavings } from './postings';
-import { listSavers } from './reachedState';
+import { notifyOtherSavers } from './reachedState';
 import type { GoalRow } from './tables';
 
 function assertWithinTarget(goal: GoalRow, coins: number): void {
@@ -38,24 +37,18 @@ export function withdrawCoins(
   returnToSavings(context, goal, [{ memberId: saver.id, coins }]);
 }
 
-function notifyChipInChange(context: MemberWriteContext, goal: GoalRow, coins: number): void {
-  const recipients = listSavers(context, goal).filter((saver) => saver !== context.viewer);
-  notifyMembers(context, recipients, {
-    topic: 'goals',
-    messageKey: coins > 0 ? 'goals.notifications.chippedIn' : 'goals.notifications.chipInCancelled',
-    messageParams: { name: context.viewer.name, title: goal.title, count: Math.abs(coins) },
-  });
-}
-
 export function addChipIn(context: MemberWriteContext, goal: GoalRow, coins: number): void {
   assertWithinTarget(goal, coins);
   postChipIn(context, goal, coins, context.viewer.name);
-  notifyChipInChange(context, goal, coins);
+  notifyOtherSavers(context, goal, {
+    messageKey: 'goals.notifications.chippedIn',
+    messageParams: { count: coins },
+  });
 }
 
 export function cancelChipIn(context: MemberWriteContext, goal: GoalRow): void {
   const coins = getChipInCoins(goal);
   if (coins === 0) return;
   postChipIn(context, goal, -coins, context.viewer.name);
-  notifyChipInChange(context, goal, -coins);
+  notifyOtherSavers(context, goal, { messageKey: 'goals.notifications.chipInCancelled' });
 }

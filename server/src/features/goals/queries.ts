@@ -37,26 +37,31 @@ const SELECT_GOALS = `
     select json_agg(part order by part."memberId" <> goals.member_id, part."memberId")
     from (select ${PART_COLUMNS} from goal_parts where goal_id = goals.id) as part
   ) as parts from goals`;
-// $2 is the member who must have a part, or null for any member.
-const HAS_PART = `($2::uuid is null or
-  $2 = any(array(select member_id from goal_parts where goal_id = goals.id)))`;
+// $2 is the cursor and $3 the status filter.
+const PAGE_CLAUSES = `
+  sequence < $2 and case $3::text
+    when 'active' then closed_at is null and saved < target
+    when 'reached' then closed_at is null and saved = target
+    when 'closed' then closed_at is not null
+    when 'redeemed' then redeemed_at is not null
+    else true
+  end
+  order by sequence desc limit ${PAGE_QUERY_LIMIT}`;
 
 const selectGoal = defineWideSelect<GoalRow>('select_goal', `${SELECT_GOALS} where id = $1`);
 const selectOpenGoals = defineWideSelect<GoalRow>(
   'select_open_goals',
-  `${SELECT_GOALS} where family_id = $1 and closed_at is null and ${HAS_PART} order by sequence`,
+  `${SELECT_GOALS} where family_id = $1 and closed_at is null
+     and ($2::uuid is null or $2 = any(array(select member_id from goal_parts where goal_id = goals.id)))
+   order by sequence`,
 );
-const selectGoalPage = defineWideSelect<GoalRow>(
-  'select_goal_page',
-  `${SELECT_GOALS} where family_id = $1 and ${HAS_PART} and sequence < $3 and
-     case $4::text
-       when 'active' then closed_at is null and saved < target
-       when 'reached' then closed_at is null and saved = target
-       when 'closed' then closed_at is not null
-       when 'redeemed' then redeemed_at is not null
-       else true
-     end
-   order by sequence desc limit ${PAGE_QUERY_LIMIT}`,
+const selectFamilyGoalPage = defineWideSelect<GoalRow>(
+  'select_family_goal_page',
+  `${SELECT_GOALS} where family_id = $1 and ${PAGE_CLAUSES}`,
+);
+const selectMemberGoalPage = defineWideSelect<GoalRow>(
+  'select_member_goal_page',
+  `${SELECT_GOALS} where id in (select goal_id from goal_parts where member_id = $1) and ${PAGE_CLAUSES}`,
 );
 
 export async function getGoal(context: FamilyContext, goalId: string): Promise<GoalRow> {
@@ -77,13 +82,11 @@ export function listVisibleGoals(
   context: MemberContext,
   { memberId, status, cursor }: ParsedInput<typeof goalEndpoints.list>['query'],
 ): Promise<GoalRow[]> {
-  const includesAllMembers = context.viewer.hasParentRights && memberId === undefined;
-  return context.runStatement(selectGoalPage, [
-    context.family.id,
-    includesAllMembers ? null : getVisibleMember(context, memberId).id,
-    parseCursor(cursor),
-    status ?? null,
-  ]);
+  const pageValues = [parseCursor(cursor), status ?? null];
+  if (context.viewer.hasParentRights && memberId === undefined) {
+    return context.runStatement(selectFamilyGoalPage, [context.family.id, ...pageValues]);
+  }
+  return context.runStatement(selectMemberGoalPage, [getVisibleMember(context, memberId).id, ...pageValues]);
 }
 
 /** Undefined values are skipped. */

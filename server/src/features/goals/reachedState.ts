@@ -3,12 +3,26 @@ import { findGoalPart } from '@kaurimi/core/rules/goals';
 import { getMember, listParents } from '../../context/guards';
 import type { FamilyState, FamilyWriteContext, MemberWriteContext } from '../../context/types';
 import type { MemberRow } from '../../db/tables';
-import { notifyMembers } from '../notifications/notifyMembers';
+import { type NewNotification, notifyMembers } from '../notifications/notifyMembers';
 import { getGoal, updateGoalRow } from './queries';
 import type { GoalRow } from './tables';
 
 export function listSavers(state: FamilyState, goal: GoalRow): MemberRow[] {
   return state.members.filter((member) => findGoalPart(goal, member.id));
+}
+
+/** Tells the goal's other members what the viewer did. The message also receives `name` and `title`. */
+export function notifyOtherSavers(
+  context: MemberWriteContext,
+  goal: GoalRow,
+  { messageKey, messageParams }: Pick<NewNotification, 'messageKey' | 'messageParams'>,
+): void {
+  const recipients = listSavers(context, goal).filter((saver) => saver !== context.viewer);
+  notifyMembers(context, recipients, {
+    topic: 'goals',
+    messageKey,
+    messageParams: { ...messageParams, name: context.viewer.name, title: goal.title },
+  });
 }
 
 function notifyGoalReached(context: FamilyWriteContext, goal: GoalRow): void {

@@ -1,12 +1,11 @@
 import { assertPinUnlocked, requireFound } from '../../context/guards';
 import { postEntries } from '../../ledger/postEntries';
-import { notifyMembers } from '../notifications/notifyMembers';
 import { getRequestCause } from '../requests/requestCause';
 import type { RequestHandler } from '../requests/types';
 import { buildGoalEntry } from './postings';
 import { removeStars } from './preferences';
 import { getGoal, updateGoalRow } from './queries';
-import { listSavers } from './reachedState';
+import { listSavers, notifyOtherSavers } from './reachedState';
 
 export const redemptionHandler: RequestHandler = {
   async approve(context, request) {
@@ -26,13 +25,7 @@ export const redemptionHandler: RequestHandler = {
     );
     await updateGoalRow(context, goal.id, { closedAt: context.nowIso, redeemedAt: context.nowIso });
     await removeStars(context, goal, goal.parts);
-
-    const recipients = savers.filter((saver) => saver !== context.viewer);
-    notifyMembers(context, recipients, {
-      topic: 'goals',
-      messageKey: 'goals.notifications.redeemed',
-      messageParams: { name: context.viewer.name, title: goal.title },
-    });
+    notifyOtherSavers(context, goal, { messageKey: 'goals.notifications.redeemed' });
   },
 
   release: (context, request) =>
