@@ -3,7 +3,12 @@ import { describe, expect, test } from 'vitest';
 import { getTranslator } from '../src/i18n/translator';
 import { getLatestDigestTime } from '../src/rules/digest';
 import { getPeriodRange } from '../src/rules/leaderboardPeriod';
-import { compareWithAverage, getDefaultView, listBoardMembers } from '../src/rules/leaderboardViews';
+import {
+  calculateSharePercent,
+  compareWithAverage,
+  getDefaultView,
+  listBoardMembers,
+} from '../src/rules/leaderboardViews';
 import { getPersonalTarget, getPlaceTarget, selectTaskForGap } from '../src/rules/nextStep';
 import { assignPlaces } from '../src/rules/places';
 import { assignHighlights } from '../src/rules/recap';
@@ -83,6 +88,14 @@ test.each([
     expect(compareWithAverage(coins, earlierWeeks)).toEqual(expected);
   },
 );
+
+test.each([
+  [50, 80, 62.5],
+  [1, 3, 33.3],
+  [0, 0, 0],
+])('%i of %i coins is a share of %d percent', (coins, totalCoins, expected) => {
+  expect(calculateSharePercent(coins, totalCoins)).toBe(expected);
+});
 
 describe('the next step', () => {
   const leaders = [

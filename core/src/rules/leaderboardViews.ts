@@ -58,9 +58,9 @@ export function compareWithAverage(coins: number, earlierWeekCoins: readonly num
   return { averageCoins, percentOfAverage: Math.floor((coins * 100) / averageCoins) };
 }
 
-/** Equal parts get equal shares, so the shares of a household may not sum to exactly 100. */
+/** Rounded to one decimal. Equal parts get equal shares, so the shares may not sum to exactly 100. */
 export function calculateSharePercent(coins: number, totalCoins: number): number {
-  return totalCoins === 0 ? 0 : Math.round((coins * 100) / totalCoins);
+  return totalCoins === 0 ? 0 : Math.round((coins * 1000) / totalCoins) / 10;
 }
 
 export function sumCoins(rows: readonly { coins: number }[]): number {

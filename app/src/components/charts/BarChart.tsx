@@ -2,6 +2,7 @@ import { lazy, Suspense, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
+import { Spinner } from '@/components/ui/Spinner';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import { ChartLegend } from './ChartLegend';
@@ -37,7 +38,9 @@ export function BarChart({ label, ...chartData }: BarChartProps) {
       >
         <View aria-hidden style={styles.plot}>
           <PlotBoundary fallbackText={categoryTexts.join('\n')}>
-            <Suspense>{width > 0 && <BarPlot {...chartData} width={width} height={PLOT_HEIGHT} />}</Suspense>
+            <Suspense fallback={<Spinner />}>
+              {width > 0 && <BarPlot {...chartData} width={width} height={PLOT_HEIGHT} />}
+            </Suspense>
           </PlotBoundary>
         </View>
       </View>
@@ -47,5 +50,5 @@ export function BarChart({ label, ...chartData }: BarChartProps) {
 }
 
 const styles = StyleSheet.create({
-  plot: { minHeight: PLOT_HEIGHT, overflow: 'hidden', pointerEvents: 'none' },
+  plot: { minHeight: PLOT_HEIGHT, justifyContent: 'center', overflow: 'hidden', pointerEvents: 'none' },
 });

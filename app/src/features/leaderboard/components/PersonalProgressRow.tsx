@@ -34,7 +34,7 @@ export function PersonalProgressRow({ row, date }: { row: PersonalBestRow; date:
             {percentText}
           </AppText>
         ) : (
-          <CoinAmount coins={coins} variant="heading" />
+          coins > 0 && <CoinAmount coins={coins} variant="heading" />
         )
       }
       accessibilityTexts={[percentText || t('common.coins', { count: coins }), averageText, recordText]}

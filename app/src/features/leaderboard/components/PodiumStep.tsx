@@ -5,8 +5,8 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { PulseOnChange } from '@/components/motion/PulseOnChange';
 import { AppText } from '@/components/ui/AppText';
 import { CoinAmount } from '@/components/ui/CoinAmount';
-import { Icon } from '@/components/ui/Icon';
 import { corner, durationMs, space } from '@/design/metrics';
+import { coinColors, type Palette } from '@/design/palette';
 import { usePalette } from '@/design/theme';
 import { useLocale } from '@/lib/i18n/useLocale';
 
@@ -15,9 +15,9 @@ import { formatPlace } from '../periodText';
 import { AvatarStack } from './AvatarStack';
 
 const STEPS = {
-  1: { minHeight: 76, avatarSize: 60, tone: 'warning' },
-  2: { minHeight: 54, avatarSize: 48, tone: 'accent' },
-  3: { minHeight: 38, avatarSize: 48, tone: 'good' },
+  1: { minHeight: 72, avatarSize: 60 },
+  2: { minHeight: 56, avatarSize: 48 },
+  3: { minHeight: 40, avatarSize: 48 },
 } as const;
 const TIED_AVATAR_SIZE = 34;
 
@@ -27,10 +27,16 @@ interface PodiumStepProps {
   coins: number;
 }
 
+function getStepColors({ tones }: Palette, place: number) {
+  if (place === 1) return { backgroundColor: coinColors.face, color: coinColors.line };
+  const { border, text } = place === 2 ? tones.accent : tones.good;
+  return { backgroundColor: border, color: text };
+}
+
 export function PodiumStep({ place, members, coins }: PodiumStepProps) {
-  const { tones } = usePalette();
+  const { backgroundColor, color } = getStepColors(usePalette(), place);
   const { t, formatNumber } = useLocale();
-  const { minHeight, avatarSize, tone } = STEPS[place];
+  const { minHeight, avatarSize } = STEPS[place];
   const names = formatNames(members, t);
   return (
     <View
@@ -48,9 +54,8 @@ export function PodiumStep({ place, members, coins }: PodiumStepProps) {
       <PulseOnChange value={coins}>
         <CoinAmount coins={coins} variant="captionStrong" />
       </PulseOnChange>
-      <View style={[styles.step, { minHeight, backgroundColor: tones[tone].border }]}>
-        {place === 1 && <Icon name="trophy" tone={tone} />}
-        <AppText variant="title" tone={tone}>
+      <View style={[styles.step, { minHeight, backgroundColor }]}>
+        <AppText variant="display" style={{ color }}>
           {formatNumber(place)}
         </AppText>
       </View>

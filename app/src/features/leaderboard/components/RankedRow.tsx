@@ -86,7 +86,7 @@ export function RankedRow({
             <ScoreBar {...bar} color={getMemberColor(palette, member.colorIndex)} />
           </Column>
         </Row>
-        <Row gap="xs" wrap style={place !== undefined && styles.indentedDetails}>
+        <Row gap="xs" wrap>
           {children}
         </Row>
       </Touchable>
@@ -105,5 +105,4 @@ const useStyles = createStyleHook((palette) => ({
   },
   viewerRow: getToneSurface(palette, 'accent'),
   value: { marginLeft: 'auto' },
-  indentedDetails: { paddingLeft: space.xxxl + space.xs },
 }));
