@@ -11,10 +11,10 @@ import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useServerCall } from '@/features/auth/useServerCall';
+import { buildMemberChoices } from '@/features/goals/components/buildMemberChoices';
 import { CheckboxChips } from '@/features/taskEditor/components/CheckboxChips';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useProfiles } from '@/lib/session/useOverview';
@@ -23,11 +23,6 @@ export function NewLinkForm({ onCreated }: { onCreated(link: IssuedFamilyLink): 
   const { t } = useLocale();
   const callServer = useServerCall();
   const profiles = useProfiles();
-  const memberChoices = profiles.map((profile) => ({
-    value: profile.id,
-    label: profile.name,
-    leading: <Avatar member={profile} size={24} />,
-  }));
   const children = profiles.filter(({ role }) => role === 'child');
   const form = useSchemaForm(familyLinkEndpoints.create.body, {
     relativeName: '',
@@ -63,7 +58,7 @@ export function NewLinkForm({ onCreated }: { onCreated(link: IssuedFamilyLink): 
         />
         <CheckboxChips
           label={t('familyLinks.form.members')}
-          choices={memberChoices}
+          choices={buildMemberChoices(profiles)}
           values={memberIds.field.value}
           onChange={memberIds.field.onChange}
           error={memberIds.fieldState.error?.message}

@@ -1,5 +1,5 @@
 import { FilterChips } from '@/components/form/ChoiceGroup';
-import { Avatar } from '@/components/ui/Avatar';
+import { buildMemberChoices } from '@/features/goals/components/buildMemberChoices';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useProfiles, useViewer } from '@/lib/session/useOverview';
 
@@ -14,15 +14,10 @@ export function MemberFilter({ memberId, onChange }: MemberFilterProps) {
   const { t } = useLocale();
   const profiles = useProfiles();
   if (!useViewer().hasParentRights) return null;
-  const memberChoices = profiles.map((profile) => ({
-    value: profile.id,
-    label: profile.name,
-    leading: <Avatar member={profile} size={24} />,
-  }));
   return (
     <FilterChips
       label={t('history.filter.member')}
-      choices={[{ value: undefined, label: t('history.filter.everyone') }, ...memberChoices]}
+      choices={[{ value: undefined, label: t('history.filter.everyone') }, ...buildMemberChoices(profiles)]}
       value={memberId}
       onChange={onChange}
     />
