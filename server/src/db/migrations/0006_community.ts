@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
 export const communitySchema = sql`
-  create index transactions_member_kind_time on transactions (member_id, kind, created_at, id);
+  -- The primary key also serves History's filters, because one more index would slow every approval.
+  alter table transactions drop constraint transactions_pkey, add primary key (member_id, kind, created_at, id);
 
   create table challenges (
     id uuid primary key,
