@@ -1,3 +1,4 @@
+import { canDecideRequest } from '@kaurimi/core/rules/approvers';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 
@@ -22,8 +23,13 @@ const TAB_ICONS = {
 } as const;
 
 function useBadgeCounts(): Partial<Record<keyof TabParams, number>> {
-  const { viewer, pendingRequests, tasks, unreadNotificationCount } = useOverview();
-  if (viewer.hasParentRights) return { Home: pendingRequests.length, More: unreadNotificationCount };
+  const { viewer, profiles, pendingRequests, tasks, unreadNotificationCount } = useOverview();
+  if (viewer.hasParentRights) {
+    const decidableRequests = pendingRequests.filter(({ memberId }) =>
+      canDecideRequest(profiles, viewer.id, memberId),
+    );
+    return { Home: decidableRequests.length, More: unreadNotificationCount };
+  }
   const urgentTasks = tasks.filter((task) => task.isOverdue || task.status === 'rejected');
   return { Tasks: urgentTasks.length, More: unreadNotificationCount };
 }

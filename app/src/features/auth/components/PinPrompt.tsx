@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { familyEndpoints } from '@kaurimi/core/api/family';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -16,6 +17,7 @@ function PinForm() {
   const { t } = useLocale();
   const { api } = useAccountScope();
   const navigation = useAppNavigation();
+  const { dismissAll: dismissAllSheets } = useBottomSheetModal();
   const form = useSchemaForm(familyEndpoints.unlock.body, { pin: '' });
   const unlock = useMutation({
     mutationFn: (body: { pin: string }) => api.call(familyEndpoints.unlock, { body }),
@@ -26,6 +28,8 @@ function PinForm() {
 
   function openPinReset(): void {
     cancelPinRequests();
+    // The sheet that asked for the PIN would otherwise cover the new screen.
+    dismissAllSheets();
     navigation.navigate('ResetPin');
   }
 
