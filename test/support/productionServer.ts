@@ -1,8 +1,17 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 
-export const SERVER_BUNDLE_PATH = fileURLToPath(new URL('../../server/dist/main.js', import.meta.url));
+const ADMIN_BUNDLE_PATH = fileURLToPath(new URL('../../server/dist/admin.js', import.meta.url));
+const SERVER_BUNDLE_PATH = fileURLToPath(new URL('../../server/dist/main.js', import.meta.url));
+
+/** Runs `npm run admin` and resolves to its output. Rejects, with `stderr`, on a non-zero exit code. */
+export async function runAdminCommand(environment, ...commandArguments) {
+  const env = { ...process.env, ...environment.variables };
+  return (await promisify(execFile)(process.execPath, [ADMIN_BUNDLE_PATH, ...commandArguments], { env }))
+    .stdout;
+}
 
 /** Runs the built server, as `npm start` does, and resolves once it listens. */
 export async function startProductionServer(environment, variables = {}) {
