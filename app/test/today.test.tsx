@@ -169,6 +169,27 @@ describe('celebration', () => {
     expect(await screen.findByText('You earned 5 coins!')).toBeOnTheScreen();
   });
 
+  test('a reward is not celebrated again after a visit to another tab', async () => {
+    addReward();
+    await renderToday();
+    await screen.findByText('You earned 50 coins!');
+    await pressControl('Tasks', 'tab');
+    await pressControl('Home', 'tab');
+    await screen.findByText('Hi, Mia!');
+    expect(screen.queryByText('You earned 50 coins!')).toBeNull();
+  });
+
+  test('an approval that arrives on another tab is celebrated on returning to Today', async () => {
+    await renderToday();
+    await pressControl('Tasks', 'tab');
+    addReward();
+    addTask({ status: 'approved' });
+    await act(async () => backend.sendLiveUpdate());
+    await screen.findByText('Feed the cat');
+    await pressControl('Home', 'tab');
+    expect(await screen.findByText('You earned 50 coins!')).toBeOnTheScreen();
+  });
+
   test('a new device skips rewards that are more than a day old', async () => {
     addReward({ decidedAt: '2027-02-20T09:00:00.000Z' });
     addReward({ paidCoins: 5 });

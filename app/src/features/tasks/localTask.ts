@@ -46,6 +46,9 @@ function getActionChanges(task: Task, action: QueuedAction, context: LocalTaskCo
   }
   if (action.input.params?.id !== task.id) return null;
 
+  // An edit or a deletion only marks the task as pending sync: the server resolves its effect.
+  if (getUnsyncedInput(action, taskEndpoints.update) || getUnsyncedInput(action, taskEndpoints.remove)) return {};
+
   const completion = getUnsyncedInput(action, taskEndpoints.complete);
   if (completion) return getCompletionChanges(task, completion.body, context);
 

@@ -1,7 +1,7 @@
 import type { ApprovalRequest } from '@kaurimi/core/api/requests';
 import { DAY_MS } from '@kaurimi/core/rules/duration';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { useAccountScope } from '@/lib/session/accountScope';
@@ -28,31 +28,34 @@ function getDecidedAtMs({ decidedAt, createdAt }: ApprovalRequest): number {
 
 /**
  * The viewer's rewards that this device has not celebrated, newest first. They stay listed until they are
- * dismissed or the screen loses focus, and are never listed again after a restart.
+ * dismissed or the screen is hidden, and are never listed again after a restart.
  */
 export function useNewRewards() {
-  const navigation = useNavigation();
   const { api } = useAccountScope();
   const { viewer, recentRewards } = useOverview();
   const isVisible = useIsScreenVisible();
-  // Infinity hides every reward until the stored value has loaded.
-  const [watermarkMs, setWatermarkMs] = useState(Infinity);
-  const rewards = isVisible ? recentRewards.filter((reward) => getDecidedAtMs(reward) > watermarkMs) : [];
-  const latestShownMs = Math.max(watermarkMs, ...rewards.map(getDecidedAtMs));
-  const dismissRewards = useCallback(() => setWatermarkMs(latestShownMs), [latestShownMs]);
+  // Infinity hides every reward until the stored watermark has loaded.
+  const [dismissedUntilMs, setDismissedUntilMs] = useState(Infinity);
+  const [shownUntilMs, setShownUntilMs] = useState(0);
+  const rewards = isVisible ? recentRewards.filter((reward) => getDecidedAtMs(reward) > dismissedUntilMs) : [];
+  const dismissRewards = () => setDismissedUntilMs(shownUntilMs);
+
+  const latestRewardMs = Math.max(...rewards.map(getDecidedAtMs));
+  if (latestRewardMs > shownUntilMs) setShownUntilMs(latestRewardMs);
+  if (!isVisible && shownUntilMs > dismissedUntilMs) dismissRewards();
 
   useEffect(() => {
-    // A newly joined device celebrates the last day's rewards only.
-    void loadRewardWatermark(viewer.id).then((storedMs) =>
-      setWatermarkMs(storedMs ?? api.getServerTime().getTime() - DAY_MS),
-    );
+    void loadRewardWatermark(viewer.id).then((storedMs) => {
+      // A newly joined device celebrates the last day's rewards only.
+      const watermarkMs = storedMs ?? api.getServerTime().getTime() - DAY_MS;
+      setDismissedUntilMs(watermarkMs);
+      setShownUntilMs(watermarkMs);
+    });
   }, [api, viewer.id]);
 
   useEffect(() => {
-    if (Number.isFinite(latestShownMs)) saveRewardWatermark(viewer.id, latestShownMs);
-  }, [latestShownMs, viewer.id]);
-
-  useEffect(() => navigation.addListener('blur', dismissRewards), [dismissRewards, navigation]);
+    if (shownUntilMs > 0) saveRewardWatermark(viewer.id, shownUntilMs);
+  }, [shownUntilMs, viewer.id]);
 
   return { rewards, dismissRewards };
 }

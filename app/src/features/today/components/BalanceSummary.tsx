@@ -35,7 +35,7 @@ export function BalanceSummary() {
           label={t('today.achievementsLabel', { streakDays, rank: getRankName(rank, t) })}
           onPress={() => navigation.navigate('Achievements')}
         >
-          <Column gap="xs" grow>
+          <Column gap="xs" align="flex-start" grow>
             <StreakPill streakDays={streakDays} />
             <RankPill rank={rank} />
           </Column>
