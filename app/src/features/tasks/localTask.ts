@@ -9,7 +9,7 @@ import { useFamily, useViewer } from '@/lib/session/useOverview';
 
 /** A task with this device's unsynced actions applied. */
 export interface LocalTask extends Task {
-  isPendingSync: boolean;
+  isPendingSync?: boolean;
 }
 
 interface LocalTaskContext {
@@ -47,7 +47,8 @@ function getActionChanges(task: Task, action: QueuedAction, context: LocalTaskCo
   if (action.input.params?.id !== task.id) return null;
 
   // An edit or a deletion only marks the task as pending sync: the server resolves its effect.
-  if (getUnsyncedInput(action, taskEndpoints.update) || getUnsyncedInput(action, taskEndpoints.remove)) return {};
+  if (getUnsyncedInput(action, taskEndpoints.update) || getUnsyncedInput(action, taskEndpoints.remove))
+    return {};
 
   const completion = getUnsyncedInput(action, taskEndpoints.complete);
   if (completion) return getCompletionChanges(task, completion.body, context);
@@ -60,8 +61,9 @@ function getActionChanges(task: Task, action: QueuedAction, context: LocalTaskCo
   return isReleased ? { status: 'open', claimedBy: null } : null;
 }
 
+/** Runs for every listed task on each tap, so an unaffected task is returned without a copy. */
 function applyUnsyncedActions(task: Task, actions: QueuedAction[], context: LocalTaskContext): LocalTask {
-  let localTask: LocalTask = { ...task, isPendingSync: false };
+  let localTask: LocalTask = task;
   for (const action of actions) {
     const changes = getActionChanges(localTask, action, context);
     if (changes) localTask = { ...localTask, ...changes, isPendingSync: true };

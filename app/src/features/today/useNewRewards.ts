@@ -37,7 +37,9 @@ export function useNewRewards() {
   // Infinity hides every reward until the stored watermark has loaded.
   const [dismissedUntilMs, setDismissedUntilMs] = useState(Infinity);
   const [shownUntilMs, setShownUntilMs] = useState(0);
-  const rewards = isVisible ? recentRewards.filter((reward) => getDecidedAtMs(reward) > dismissedUntilMs) : [];
+  const rewards = isVisible
+    ? recentRewards.filter((reward) => getDecidedAtMs(reward) > dismissedUntilMs)
+    : [];
   const dismissRewards = () => setDismissedUntilMs(shownUntilMs);
 
   const latestRewardMs = Math.max(...rewards.map(getDecidedAtMs));

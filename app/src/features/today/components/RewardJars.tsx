@@ -22,8 +22,8 @@ export function RewardJars({ split }: { split: RewardSplit }) {
     <Row accessible role="img" aria-label={t('tasks.split.both', { ...split })} gap="sm" wrap>
       {BUCKETS.map((bucket) => (
         <Row key={bucket} gap="sm" style={styles.bucket}>
-          <Jar bucket={bucket} coinCount={getCoinCount(split[bucket])} width={66} isAnimated />
-          <Column gap="xxs" grow>
+          <Jar bucket={bucket} coinCount={getCoinCount(split[bucket])} width={60} isAnimated />
+          <Column gap="xxs">
             <AppText variant="title" tone={BUCKET_TONES[bucket]}>
               {`+${formatNumber(split[bucket])}`}
             </AppText>
@@ -37,4 +37,4 @@ export function RewardJars({ split }: { split: RewardSplit }) {
   );
 }
 
-const styles = StyleSheet.create({ bucket: { flexGrow: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({ bucket: { flexGrow: 1 } });
