@@ -16,11 +16,17 @@ import { loadTlsCredentials } from './security/transportSecurity';
 const MAX_JSON_BODY_BYTES = 128 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 60_000;
 
-/** Many clients send Content-Type: application/json with no body on calls whose fields are all optional. */
-function acceptEmptyJsonBodies(server: FastifyInstance): void {
+function registerJsonParser(server: FastifyInstance): void {
   const parseJson = server.getDefaultJsonParser('error', 'error');
-  server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  server.decorateRequest('bodyText', '');
+  server.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, bodyText, done) => {
+      request.bodyText = bodyText;
+      // Many clients send this content type with no body on calls whose fields are all optional.
+      return bodyText === '' ? done(null, undefined) : parseJson(request, bodyText, done);
+    },
   );
 }
 
@@ -40,7 +46,7 @@ export async function createServer(runtime: Runtime): Promise<FastifyInstance> {
   server.setNotFoundHandler((request, reply) =>
     handleError(new RefusalError(refusals.notFound), request, reply),
   );
-  acceptEmptyJsonBodies(server);
+  registerJsonParser(server);
 
   await registerRequestRateLimit(server, runtime.settings.REQUESTS_PER_MINUTE);
   await server.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5 } });

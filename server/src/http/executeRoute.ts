@@ -47,7 +47,7 @@ function authorizeRequest(
 function getIdempotentRequest(endpoint: Endpoint, request: FastifyRequest): IdempotentRequest | null {
   const idempotencyKey = request.headers['idempotency-key'];
   if (!idempotencyKey) return null;
-  const requestText = `${request.method} ${request.url} ${JSON.stringify(request.body ?? {})}`;
+  const requestText = `${request.method} ${request.url} ${request.bodyText || '{}'}`;
   const { session } = request;
   // Creating or joining a family gives the session a member, so its retry must be identified by the user.
   const callerId = endpoint.access === 'session' ? (session?.userId ?? session?.memberId) : session?.memberId;

@@ -17,6 +17,8 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** null on public routes. */
     session: SessionRecord | null;
+    /** The JSON body as it was sent, or empty. */
+    bodyText: string;
   }
 }
 
