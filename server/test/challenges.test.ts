@@ -1,4 +1,5 @@
 import { MAX_ACTIVE_CHALLENGES } from '@kaurimi/core/api/challenges';
+import { MAX_BALANCE } from '@kaurimi/core/rules/limits';
 import { describe, expect, test } from 'vitest';
 
 import { createChallenge, createPremiumFamily, lapsePremium } from '../../test/support/community';
@@ -8,6 +9,7 @@ import {
   createTask,
   earnCoins,
   getViewer,
+  giveCoins,
   submitCompletion,
   updateMember,
 } from '../../test/support/families';
@@ -99,6 +101,13 @@ describe('winning', () => {
   test("an adult's work counts, but only the children are paid", async () => {
     const { parent } = await startChallenge({ targetCount: 1 });
     await earnCoins(parent, await addMember(server, parent, { name: 'Ben', role: 'adult' }), 10);
+    expect(await listPayments(parent)).toEqual([['Mia', 80]]);
+  });
+
+  test('a sibling at the balance limit is skipped and does not block the winning approval', async () => {
+    const { parent, children } = await startChallenge({ targetCount: 1 }, { childNames: ['Mia', 'Leo'] });
+    await giveCoins(parent, children[1], MAX_BALANCE);
+    await earnCoins(parent, children[0], 10);
     expect(await listPayments(parent)).toEqual([['Mia', 80]]);
   });
 

@@ -1,11 +1,13 @@
 import { HOUR_MS } from '@kaurimi/core/rules/duration';
 import { describe, expect, test } from 'vitest';
 
-import { createFamily, getViewer, updateMember } from '../../test/support/families';
+import { addMember, createFamily, getViewer, giveCoins, updateMember } from '../../test/support/families';
 import {
   addChipIn,
+  createGoal,
   createGoalFamily,
   createSharedGoalFamily,
+  depositCoins,
   getGoal,
   withdrawCoins,
 } from '../../test/support/goals';
@@ -195,4 +197,18 @@ describe('removing a member', () => {
       goals: [{ saved: 60, status: 'active', redemptionRequestId: null }],
     });
   });
+});
+
+test.each([
+  { action: 'deposit', target: 100, body: { coins: 10, from: 'spendable' } },
+  { action: 'withdraw', target: 100, body: { coins: 10 } },
+  { action: 'redeem', target: 50, body: {} },
+])("a parent cannot $action another adult's coins", async ({ action, target, body }) => {
+  const { parent } = await createFamily(server, { childNames: [] });
+  const partner = await addMember(server, parent, { name: 'Ben', role: 'parent' });
+  await giveCoins(parent, partner, 100);
+  const goal = await createGoal(parent, { target, sharedWithIds: [partner.id] });
+  await depositCoins(partner, goal, 50);
+  const call = parent.post(`/goals/${goal.id}/${action}`, { ...body, memberId: partner.id });
+  await expect(call).rejects.toMatchObject({ code: 'forbidden' });
 });

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { createFamily, earnCoins, giveCoins } from '../../test/support/families';
 import { buildNumberedEntries, postLedgerEntries } from '../../test/support/ledgerEntries';
+import { removeMember } from '../../test/support/members';
 import { setUpTestServer } from '../../test/support/testServer';
 
 const server = setUpTestServer();
@@ -79,9 +80,15 @@ test.each(['', 'kind=adjustment', 'to=2027-03-01'])(
 
 test("a removed member's rows keep their name", async () => {
   const { parent, leo } = await createSiblingHistory();
-  await server.query('update members set removed_at = $2 where id = $1', [leo.id, server.clock.now()]);
+  await removeMember(parent, leo);
   const { items } = await parent.get('/transactions?kind=reward');
   expect(items.map(({ memberName }) => memberName)).toEqual(['Leo', 'Mia']);
+});
+
+test('a parent can filter by a removed member', async () => {
+  const { parent, leo } = await createSiblingHistory();
+  await removeMember(parent, leo);
+  expect(await listCoins(parent, `memberId=${leo.id}`)).toEqual([20, 80]);
 });
 
 test.each(['cursor=12', 'kind=lottery', 'from=2027-02-30'])('%s is invalid input', async (query) => {

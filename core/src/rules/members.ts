@@ -24,3 +24,11 @@ export function findSuccessorParent<Candidate extends MemberAccess>(
     ({ id, userId, hasParentRights }) => id !== memberId && hasParentRights && userId !== null,
   );
 }
+
+/** Members spend their own coins. A parent may also spend a child's, but never another adult's. */
+export function canSpendCoinsOf(
+  viewer: Pick<Member, 'id' | 'hasParentRights'>,
+  member: Pick<Member, 'id' | 'role'>,
+): boolean {
+  return member.id === viewer.id || (viewer.hasParentRights && member.role === 'child');
+}

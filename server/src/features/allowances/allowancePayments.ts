@@ -1,14 +1,12 @@
 import { getNextAllowanceDate, listAllowanceDates } from '@kaurimi/core/rules/allowance';
 import { addDays } from '@kaurimi/core/rules/calendar';
-import { splitReward } from '@kaurimi/core/rules/split';
 import { getDayStartInstant } from '@kaurimi/core/rules/timeZone';
 
 import { getMember, listParents } from '../../context/guards';
 import type { FamilyWriteContext } from '../../context/types';
 import { defineStatement } from '../../db/connection';
-import type { MemberRow } from '../../db/tables';
-import { getRemainingCapacity } from '../../ledger/postEntries';
 import { notifyMembers } from '../notifications/notifyMembers';
+import { hasCapacityForPayment } from '../rewards/paymentCapacity';
 import { payWithAutoSave } from '../rewards/splitPayment';
 import type { PaymentBatch } from '../savings/types';
 import type { AllowanceRow } from './tables';
@@ -17,14 +15,6 @@ const advanceAllowance = defineStatement(
   'advance_allowance',
   'update allowances set next_payment_date = $2, check_at = $3, paid_through_date = $4 where member_id = $1',
 );
-
-function hasCapacityFor(member: MemberRow, coins: number): boolean {
-  const { spendable, savings } = splitReward(coins, member.savePercent);
-  return (
-    spendable <= getRemainingCapacity(member, 'spendable') &&
-    savings <= getRemainingCapacity(member, 'savings')
-  );
-}
 
 export function createAllowanceBatch(context: FamilyWriteContext, allowance: AllowanceRow): PaymentBatch {
   const member = getMember(context, allowance.memberId);
@@ -36,7 +26,7 @@ export function createAllowanceBatch(context: FamilyWriteContext, allowance: All
 
     async payPeriod(date) {
       // A refusal would roll back the whole family's payments, on this run and on every later one.
-      if (!hasCapacityFor(member, allowance.amount)) return;
+      if (!hasCapacityForPayment(member, allowance.amount)) return;
       await payWithAutoSave(
         context,
         { type: 'allowance', id: member.id, key: date },

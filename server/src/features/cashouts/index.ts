@@ -1,5 +1,6 @@
 import { cashoutEndpoints, cashoutRefusals } from '@kaurimi/core/api/cashouts';
 import { RefusalError } from '@kaurimi/core/api/refusals';
+import { canSpendCoinsOf } from '@kaurimi/core/rules/members';
 
 import { getVisibleMember } from '../../context/guards';
 import { defineRoute } from '../../http/route';
@@ -12,9 +13,7 @@ export const cashoutsFeature: Feature = {
   routes: [
     defineRoute(cashoutEndpoints.create, async (context, { body }) => {
       const member = getVisibleMember(context, body.memberId);
-      if (member !== context.viewer && member.role !== 'child') {
-        throw new RefusalError(cashoutRefusals.otherAdult);
-      }
+      if (!canSpendCoinsOf(context.viewer, member)) throw new RefusalError(cashoutRefusals.otherAdult);
       holdCoins(context, member, body.coins);
       const request = await insertRequest(context, {
         id: body.requestId,

@@ -5,6 +5,7 @@ import type { FamilyWriteContext } from '../../context/types';
 import { defineStatement } from '../../db/connection';
 import { notifyMembers } from '../notifications/notifyMembers';
 import type { RequestRow } from '../requests/tables';
+import { hasCapacityForPayment } from '../rewards/paymentCapacity';
 import { payWithAutoSave } from '../rewards/splitPayment';
 import type { ChallengeRow } from './tables';
 
@@ -29,7 +30,10 @@ async function payWinners(
   { id, title, reward }: AdvancedChallenge,
   earnedOn: CalendarDate,
 ): Promise<void> {
-  const winners = listChallengeWinners(context.members);
+  // A refusal for one winner would roll back another member's approval, and every later one.
+  const winners = listChallengeWinners(context.members).filter((member) =>
+    hasCapacityForPayment(member, reward),
+  );
   for (const member of winners) {
     await payWithAutoSave(
       context,

@@ -1,6 +1,7 @@
 import { goalRefusals } from '@kaurimi/core/api/goals';
 import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
 import { canManageGoal, findGoalPart } from '@kaurimi/core/rules/goals';
+import { canSpendCoinsOf } from '@kaurimi/core/rules/members';
 
 import { getMember, getVisibleMember, requireFound } from '../../context/guards';
 import type { MemberContext } from '../../context/types';
@@ -40,6 +41,17 @@ export function getSaver(context: MemberContext, goal: GoalRow, memberId: string
   const defaultMemberId = findGoalPart(goal, context.viewer.id) ? context.viewer.id : goal.memberId;
   const saver = getVisibleMember(context, memberId ?? defaultMemberId);
   requireFound(findGoalPart(goal, saver.id));
+  return saver;
+}
+
+/** Like `getSaver`, for a call that moves or spends the saver's coins. */
+export function getSpendingSaver(
+  context: MemberContext,
+  goal: GoalRow,
+  memberId: string | undefined,
+): MemberRow {
+  const saver = getSaver(context, goal, memberId);
+  if (!canSpendCoinsOf(context.viewer, saver)) throw new RefusalError(refusals.forbidden);
   return saver;
 }
 

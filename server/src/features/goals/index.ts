@@ -10,7 +10,7 @@ import type { Feature } from '../types';
 import { closeGoalAsViewer } from './closeGoal';
 import { createGoal } from './createGoal';
 import { editGoal } from './editGoal';
-import { getMutableGoal, getSaver, getVisibleGoal } from './guards';
+import { getMutableGoal, getSaver, getSpendingSaver, getVisibleGoal } from './guards';
 import { addChipIn, cancelChipIn, depositCoins, withdrawCoins } from './moves';
 import { setGoalOrder, setStarredGoal } from './preferences';
 import { listVisibleGoals } from './queries';
@@ -81,7 +81,7 @@ export const goalsFeature: Feature = {
 
     defineRoute(goalEndpoints.redeem, async (context, { params, body }) => {
       const goal = await getMutableGoal(context, params.id);
-      const saver = getSaver(context, goal, body.memberId);
+      const saver = getSpendingSaver(context, goal, body.memberId);
       return serializeRequest(context, await requestRedemption(context, goal, saver));
     }),
 

@@ -3,7 +3,7 @@ import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
 import { countMissingCoins, findGoalPart } from '@kaurimi/core/rules/goals';
 
 import type { MemberWriteContext } from '../../context/types';
-import { getSaver } from './guards';
+import { getSpendingSaver } from './guards';
 import { getChipInCoins, postChipIn, postMove, returnToSavings } from './postings';
 import { notifyOtherSavers } from './reachedState';
 import type { GoalRow } from './tables';
@@ -20,7 +20,7 @@ export function depositCoins(
   goal: GoalRow,
   { memberId, coins, from }: { memberId?: string; coins: number; from: DepositSource },
 ): void {
-  const saver = getSaver(context, goal, memberId);
+  const saver = getSpendingSaver(context, goal, memberId);
   assertWithinTarget(goal, coins);
   postMove(context, goal, { memberId: saver.id, bucket: from, coins });
 }
@@ -30,7 +30,7 @@ export function withdrawCoins(
   goal: GoalRow,
   { memberId, coins }: { memberId?: string; coins: number },
 ): void {
-  const saver = getSaver(context, goal, memberId);
+  const saver = getSpendingSaver(context, goal, memberId);
   if (saver.savingsLocked) throw new RefusalError(refusals.savingsLocked);
   const available = findGoalPart(goal, saver.id)?.coins ?? 0;
   if (coins > available) throw new RefusalError(refusals.insufficientBalance, { required: coins, available });

@@ -3,7 +3,7 @@ import { addDays } from '@kaurimi/core/rules/calendar';
 import { getDayStartInstant } from '@kaurimi/core/rules/timeZone';
 import { sql } from 'kysely';
 
-import { getVisibleMember } from '../../context/guards';
+import { getVisibleMember, requireFound } from '../../context/guards';
 import type { FamilyContext, MemberContext } from '../../context/types';
 import type { TransactionRow } from '../../db/tables';
 
@@ -12,8 +12,10 @@ export type TransactionKey = Pick<TransactionRow, 'createdAt' | 'id'>;
 
 /** Returns the one member whose rows the viewer gets, or undefined for the whole family. */
 export function resolveMemberScope(context: MemberContext, memberId: string | undefined): string | undefined {
-  if (memberId === undefined && context.viewer.hasParentRights) return undefined;
-  return getVisibleMember(context, memberId).id;
+  if (!context.viewer.hasParentRights) return getVisibleMember(context, memberId).id;
+  if (memberId === undefined) return undefined;
+  // History outlives membership, so a parent may also name a removed member.
+  return requireFound(context.allMembers.find(({ id }) => id === memberId)).id;
 }
 
 export function formatTransactionCursor({ createdAt, id }: TransactionKey): string {
