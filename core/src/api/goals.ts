@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { allowanceSchema } from './allowances';
 import { defineEndpoint } from './endpoint';
 import {
   coinsSchema,
@@ -37,7 +38,6 @@ const goalPartSchema = z.object({
   /** Whether the member has seen the celebration for the current target. */
   isCelebrated: z.boolean(),
 });
-export type GoalPart = z.infer<typeof goalPartSchema>;
 
 export const goalSchema = z.object({
   id: z.string(),
@@ -71,9 +71,7 @@ export const savingPaceSchema = z.object({
   weeklyAutoSaved: z.number(),
   weeklyFromOtherMembers: z.number(),
   /** null when the member has none or it is paused. */
-  allowance: z
-    .object({ amount: z.number(), period: z.enum(['daily', 'weekly', 'monthly']), startDate: z.string() })
-    .nullable(),
+  allowance: allowanceSchema.pick({ amount: true, period: true, startDate: true }).nullable(),
 });
 export type SavingPace = z.infer<typeof savingPaceSchema>;
 

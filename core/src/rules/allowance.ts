@@ -5,10 +5,11 @@ import {
   type CalendarDate,
   type CalendarPeriod,
   getPeriodIndex,
+  listDates,
 } from './calendar';
 
 /** A new allowance with a past `startDate` pays no period that began more than this many months ago. */
-export const MAX_BACKDATED_MONTHS = 24;
+const MAX_BACKDATED_MONTHS = 24;
 
 /** Each period is paid on its first day. `startDate` is the first day of the first period. */
 export interface AllowanceSchedule {
@@ -29,9 +30,7 @@ export function listAllowanceDates(
   firstDate: CalendarDate,
   lastDate: CalendarDate,
 ): CalendarDate[] {
-  const dates: CalendarDate[] = [];
-  for (let date = firstDate; date <= lastDate; date = getNextAllowanceDate(schedule, date)) dates.push(date);
-  return dates;
+  return listDates(firstDate, lastDate, (date) => getNextAllowanceDate(schedule, date));
 }
 
 /**

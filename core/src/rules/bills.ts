@@ -1,3 +1,4 @@
+import { apportionCoins } from './apportion';
 import { addPeriods, type CalendarDate, getPeriodIndex } from './calendar';
 import type { Recurrence } from './recurrence';
 
@@ -7,27 +8,14 @@ export interface BillSchedule {
   startDate: CalendarDate;
 }
 
-/**
- * Splits `total` by positive integer weights, with the largest remainder method. The amounts sum to `total`,
- * and on equal remainders the earlier payer gets the extra coin.
- */
+/** Splits `total` by the payers' positive integer weights. The amounts sum to `total`. */
 export function splitBill<Payer extends { weight: number }>(
   total: number,
   payers: Payer[],
 ): (Payer & { amount: number })[] {
-  const weightSum = BigInt(payers.reduce((sum, { weight }) => sum + weight, 0));
-  const quotas = payers.map((payer, index) => {
-    const product = BigInt(total) * BigInt(payer.weight);
-    return { payer, index, amount: Number(product / weightSum), remainder: Number(product % weightSum) };
-  });
-  const unassignedCoins = total - quotas.reduce((sum, { amount }) => sum + amount, 0);
-  const roundedUpQuotas = [...quotas]
-    .sort((first, second) => second.remainder - first.remainder || first.index - second.index)
-    .slice(0, unassignedCoins);
-  return quotas.map((quota) => ({
-    ...quota.payer,
-    amount: roundedUpQuotas.includes(quota) ? quota.amount + 1 : quota.amount,
-  }));
+  const weights = payers.map(({ weight }) => weight);
+  const amounts = apportionCoins(total, weights);
+  return payers.map((payer, index) => ({ ...payer, amount: amounts[index] ?? 0 }));
 }
 
 /** Never negative, although a change of time zone can move `today` before `startDate`. */

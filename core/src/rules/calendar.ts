@@ -55,6 +55,35 @@ export function getMonthStart(date: CalendarDate): CalendarDate {
   return `${date.slice(0, 7)}-01`;
 }
 
+/** Returns the first date of the day, Monday-to-Sunday week or month that contains `date`. */
+export function getPeriodStart(period: CalendarPeriod, date: CalendarDate): CalendarDate {
+  if (period === 'daily') return date;
+  return period === 'weekly' ? getWeekStart(date) : getMonthStart(date);
+}
+
+/** Lists the first dates of `periodCount` periods, oldest first. The last period contains `today`. */
+export function listRecentPeriodStarts(
+  period: CalendarPeriod,
+  today: CalendarDate,
+  periodCount: number,
+): CalendarDate[] {
+  const currentStartDate = getPeriodStart(period, today);
+  return Array.from({ length: periodCount }, (_, index) =>
+    addPeriods(currentStartDate, period, index + 1 - periodCount),
+  );
+}
+
+/** Lists `firstDate` and its successors by `getNextDate`, up to `lastDate` inclusive. */
+export function listDates(
+  firstDate: CalendarDate,
+  lastDate: CalendarDate,
+  getNextDate: (afterDate: CalendarDate) => CalendarDate,
+): CalendarDate[] {
+  const dates: CalendarDate[] = [];
+  for (let date = firstDate; date <= lastDate; date = getNextDate(date)) dates.push(date);
+  return dates;
+}
+
 export function calculateAge(birthday: CalendarDate, today: CalendarDate): number {
   return dayjs.utc(today).diff(dayjs.utc(birthday), 'year');
 }

@@ -1,7 +1,7 @@
 import type { SavingPace } from '../api/goals';
 import type { Member } from '../api/members';
 import { getNextAllowanceDate } from './allowance';
-import { addDays, type CalendarDate, countDaysBetween } from './calendar';
+import { addDays, type CalendarDate, countDaysBetween, listDates } from './calendar';
 import { DAYS_PER_WEEK } from './goalPace';
 import { calculateInterest, getNextInterestDate } from './interest';
 import { splitReward } from './split';
@@ -40,11 +40,7 @@ function listDayOffsets(
   getNextDate: (afterDate: CalendarDate) => CalendarDate,
 ): number[] {
   const lastDate = addDays(today, FORECAST_HORIZON_DAYS);
-  const dayOffsets: number[] = [];
-  for (let date = getNextDate(today); date <= lastDate; date = getNextDate(date)) {
-    dayOffsets.push(countDaysBetween(today, date));
-  }
-  return dayOffsets;
+  return listDates(getNextDate(today), lastDate, getNextDate).map((date) => countDaysBetween(today, date));
 }
 
 /** Any goal counts its own deposits. Only the starred one also counts auto-save, the allowance and interest. */

@@ -1,7 +1,6 @@
-import { addDays, addMonths, type CalendarDate, getMonthStart, getWeekStart } from './calendar';
+import type { InterestPeriod } from '../api/members';
+import { addDays, addMonths, type CalendarDate, getMonthStart, getWeekStart, listDates } from './calendar';
 import { MAX_BALANCE } from './limits';
-
-type InterestPeriod = 'weekly' | 'monthly';
 
 interface InterestAccount {
   savings: number;
@@ -40,9 +39,7 @@ export function listInterestDates(
   firstDate: CalendarDate,
   lastDate: CalendarDate,
 ): CalendarDate[] {
-  const dates: CalendarDate[] = [];
-  for (let date = firstDate; date <= lastDate; date = getNextInterestDate(period, date)) dates.push(date);
-  return dates;
+  return listDates(firstDate, lastDate, (date) => getNextInterestDate(period, date));
 }
 
 /** Returns the smallest balance whose interest is 1 coin. `basisPoints` must be positive. */

@@ -1,5 +1,5 @@
 /** A coin rate is stored as an integer with 4 implied decimals: 0.5 is 5000. */
-export const COIN_RATE_SCALE = 10_000;
+const COIN_RATE_SCALE = 10_000;
 const BASIS_POINTS_PER_PERCENT = 100;
 const CENTS_PER_UNIT = 100n;
 

@@ -1,5 +1,5 @@
 import type { CalendarDate } from './calendar';
-import { calculateStreak } from './streak';
+import { calculateLongestStreakDays } from './streak';
 
 export const HIGHLIGHT_TYPES = [
   'mostCoins',
@@ -48,11 +48,8 @@ function getIncreaseRatio(activity: WeekActivity): number {
 }
 
 function getLongestStreakDays({ workDates }: WeekActivity): number {
-  const runLengths = workDates.map((endDate) => {
-    const dates = workDates.filter((date) => date <= endDate);
-    return calculateStreak(dates, () => false).streakDays;
-  });
-  return Math.max(0, ...runLengths.filter((dayCount) => dayCount >= MIN_STREAK_DAYS));
+  const streakDays = calculateLongestStreakDays(workDates, () => false);
+  return streakDays >= MIN_STREAK_DAYS ? streakDays : 0;
 }
 
 /** Returns something true and good about an active member that compares them with nobody else. */

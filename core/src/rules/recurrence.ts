@@ -1,14 +1,12 @@
 import {
   addDays,
-  addMonths,
   addPeriods,
   type CalendarDate,
   type CalendarPeriod,
   countDaysBetween,
   getIsoWeekday,
-  getMonthStart,
   getPeriodIndex,
-  getWeekStart,
+  getPeriodStart,
 } from './calendar';
 
 export type Recurrence = 'none' | CalendarPeriod;
@@ -62,10 +60,9 @@ export function getOccurrence(schedule: Schedule, workDate: CalendarDate): Occur
       dueDate: date,
     };
   }
-  const getPeriodStart = recurrence === 'weekly' ? getWeekStart : getMonthStart;
-  const startDate = getPeriodStart(date);
-  const index = getPeriodIndex(getPeriodStart(anchor), recurrence, startDate);
-  const endDate = recurrence === 'weekly' ? addDays(startDate, 6) : addDays(addMonths(startDate, 1), -1);
+  const startDate = getPeriodStart(recurrence, date);
+  const index = getPeriodIndex(getPeriodStart(recurrence, anchor), recurrence, startDate);
+  const endDate = addDays(addPeriods(startDate, recurrence, 1), -1);
   return { index, startDate, endDate, dueDate: addPeriods(anchor, recurrence, index) };
 }
 

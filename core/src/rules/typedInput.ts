@@ -7,7 +7,7 @@ const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 const BENGALI_DIGITS = '০১২৩৪৫৬৭৮৯';
 
 /** Converts Devanagari, Bengali and full-width digits to ASCII. */
-export function normalizeDigits(text: string): string {
+function normalizeDigits(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/[०-९]/g, (digit) => String(DEVANAGARI_DIGITS.indexOf(digit)))

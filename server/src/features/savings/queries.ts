@@ -1,6 +1,6 @@
 import type { InterestPeriod } from '@kaurimi/core/api/members';
 import type { InterestSummary, SavingsSnapshot } from '@kaurimi/core/api/savings';
-import { addPeriods, getMonthStart, getWeekStart } from '@kaurimi/core/rules/calendar';
+import { listRecentPeriodStarts } from '@kaurimi/core/rules/calendar';
 import { calculateMemberInterest } from '@kaurimi/core/rules/interest';
 import { splitBalanceHistory } from '@kaurimi/core/rules/savingsHistory';
 import { getDayStartInstant } from '@kaurimi/core/rules/timeZone';
@@ -52,10 +52,7 @@ export async function listSavingsHistory(
   member: MemberRow,
   period: InterestPeriod,
 ): Promise<SavingsSnapshot[]> {
-  const currentStartDate = period === 'weekly' ? getWeekStart(context.today) : getMonthStart(context.today);
-  const startDates = Array.from({ length: HISTORY_PERIOD_COUNT }, (_, index) =>
-    addPeriods(currentStartDate, period, index + 1 - HISTORY_PERIOD_COUNT),
-  );
+  const startDates = listRecentPeriodStarts(period, context.today, HISTORY_PERIOD_COUNT);
   const startInstants = startDates.map((date) => getDayStartInstant(date, context.family.timeZone));
   const [row] = await context.runStatement(selectHistory, [
     context.family.id,
