@@ -1,20 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { addMember, createFamily, getViewer, giveCoins, submitCompletion } from '../../test/support/families';
 import { createHttpClient } from '../../test/support/httpClient';
-import { setUpTestServer, startTestServer } from '../../test/support/testServer';
+import { setUpSecondInstance, setUpTestServer } from '../../test/support/testServer';
 
 const REQUEST_COUNT = 10;
 
 const server = setUpTestServer();
-// One instance serializes a family's writes in memory. Only a second one contends for the database lock.
-let secondServer;
-beforeAll(async () => {
-  secondServer = await startTestServer(server.environment, { clock: server.clock });
-});
-afterAll(() => secondServer.close());
+const secondServer = setUpSecondInstance(server);
 
 /** Creates REQUEST_COUNT pending 10-coin completions. `secondParent` calls the second instance. */
 async function createPendingCompletions() {

@@ -1,6 +1,5 @@
 import { MAX_LINKS_PER_FAMILY } from '@kaurimi/core/api/familyLinks';
 import { DAY_MS } from '@kaurimi/core/rules/duration';
-import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
 import {
@@ -11,6 +10,8 @@ import {
   linkRelative,
 } from '../../test/support/community';
 import { addMember, createFamily, signIn } from '../../test/support/families';
+import { uploadPhoto } from '../../test/support/photos';
+import { countOutcomes } from '../../test/support/spending';
 import { setUpTestServer } from '../../test/support/testServer';
 
 const server = setUpTestServer();
@@ -30,12 +31,7 @@ async function listLinkedMembers(relative) {
 }
 
 async function setAvatar(member) {
-  const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
-    .jpeg()
-    .toBuffer();
-  const formData = new FormData();
-  formData.append('photo', new Blob([jpeg]), 'photo.jpg');
-  const { id } = await member.post('/photos', formData);
+  const { id } = await uploadPhoto(member);
   await server.query('update members set avatar_photo_id = $2 where id = $1', [member.id, id]);
   return id;
 }
@@ -63,10 +59,7 @@ describe('link codes', () => {
   test('a code works once, also for concurrent callers', async () => {
     const { acceptCode } = await createUnusedCode();
     const users = [await signIn(server), await signIn(server)];
-    const results = await Promise.allSettled(users.map((user) => acceptCode(user)));
-    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
-      { reason: { code: 'invalid_code' } },
-    ]);
+    expect(await countOutcomes(users.map((user) => acceptCode(user)))).toEqual({ ok: 1, invalid_code: 1 });
   });
 
   test('a code expires after 7 days', async () => {

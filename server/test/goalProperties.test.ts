@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { submitCompletion } from '../../test/support/families';
 import { createGoal, createGoalFamily } from '../../test/support/goals';
 import { setUpTestServer } from '../../test/support/testServer';
+import { listLedgerViolations } from '../src/features/audit/ledgerChecks';
 
 const server = setUpTestServer();
 const SEED = 20270301;
@@ -57,30 +58,6 @@ const batchesArbitrary = fc.array(fc.array(operationArbitrary, { minLength: 1, m
   maxLength: BATCHES_PER_RUN,
 });
 
-/** Lists every stored balance that is negative or differs from the sum of its ledger rows. */
-function listInvalidBalances(familyId) {
-  return server.query(
-    `with rows as (select * from transactions where family_id = $1)
-     select * from (
-       select balance.*, (select coalesce(sum(coins), 0) from rows
-         where member_id = members.id and bucket = balance.name and not is_chip_in) as ledger_coins
-       from members, lateral (values ('spendable', spendable), ('savings', savings), ('goal', goal_balance))
-         as balance (name, coins)
-       where family_id = $1
-       union all
-       select balance.*, (select coalesce(sum(coins), 0) from rows
-         where goal_id = goals.id and member_id = part.member_id and is_chip_in = (balance.name = 'chip-in'))
-       from goals join goal_parts as part on goal_id = goals.id,
-         lateral (values ('part', part.coins), ('chip-in', chip_in_coins)) as balance (name, coins)
-       where family_id = $1
-       union all
-       select 'saved', saved, (select coalesce(sum(coins), 0) from rows where goal_id = goals.id)
-       from goals where family_id = $1
-     ) as balances where coins < 0 or coins <> ledger_coins`,
-    [familyId],
-  );
-}
-
 /** Returns three open goals: Mia's, Leo's and a shared one. Creates those that are missing. */
 async function ensureOpenGoals(openGoals, [child, sibling]) {
   const templates = [
@@ -116,7 +93,7 @@ test('random goal, savings and lock operations keep every coin, and keep locked 
   const appliedOperationNames = new Set();
 
   async function runBatches(batches) {
-    const { family, parent, child, sibling } = await createGoalFamily(server);
+    const { parent, child, sibling } = await createGoalFamily(server);
     const children = [child, sibling];
     let { overview } = await parent.get('/home');
     for (const batch of batches) {
@@ -145,7 +122,7 @@ test('random goal, savings and lock operations keep every coin, and keep locked 
         overview.members,
         unlocks.map(({ childIndex }) => children[childIndex].id),
       );
-      expect(await listInvalidBalances(family.id)).toEqual([]);
+      expect(await listLedgerViolations(server.runtime.poolAccess)).toEqual([]);
     }
   }
 

@@ -1,25 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_OPEN_GOALS } from '@kaurimi/core/api/goals';
-import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
 import { createFamily, earnCoins, getViewer, updateMember } from '../../test/support/families';
 import { createGoal, createGoalFamily, depositCoins, getGoal, withdrawCoins } from '../../test/support/goals';
+import { uploadPhoto } from '../../test/support/photos';
+import { listNotificationKeys } from '../../test/support/spending';
 import { setUpTestServer } from '../../test/support/testServer';
 
 const server = setUpTestServer();
 
-async function uploadPhoto(member) {
-  const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } });
-  const formData = new FormData();
-  formData.append('photo', new Blob([await image.jpeg().toBuffer()]), 'photo.jpg');
-  return member.post('/photos', formData);
-}
-
 async function countNotifications(member, messageKey) {
-  const statement = 'select from notifications where member_id = $1 and message_key = $2';
-  return (await server.query(statement, [member.id, messageKey])).length;
+  return (await listNotificationKeys(server, member)).filter((key) => key === messageKey).length;
 }
 
 describe('creating and listing', () => {

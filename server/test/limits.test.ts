@@ -2,18 +2,12 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { createFamily, createTask, generateEmail } from '../../test/support/families';
 import { createHttpClient } from '../../test/support/httpClient';
-import { setUpTestServer, startTestServer } from '../../test/support/testServer';
+import { setUpTestServer, startSecondInstance } from '../../test/support/testServer';
 import { createContext } from '../src/context/transaction';
 import { SENT_MAIL_LIMIT, WRONG_CODE_LIMIT } from '../src/security/addressLimits';
 import { consumeRateLimit } from '../src/security/rateLimits';
 
 const server = setUpTestServer();
-
-async function startSecondInstance(variables = {}) {
-  const instance = await startTestServer(server.environment, { clock: server.clock, variables });
-  onTestFinished(instance.close);
-  return instance;
-}
 
 async function leaveOneHit(limit) {
   await server.query('delete from rate_limits');
@@ -28,7 +22,7 @@ function guessInviteCode(instance, headers = {}) {
 }
 
 test('parallel wrong codes from one address share a limit across server instances', async () => {
-  const secondInstance = await startSecondInstance();
+  const secondInstance = await startSecondInstance(server);
   await leaveOneHit(WRONG_CODE_LIMIT);
   const responses = await Promise.all(
     [server, secondInstance, server].map((instance) => guessInviteCode(instance)),
@@ -46,7 +40,7 @@ test.each([
   ['ignored by default', {}, 429],
   ['used behind a declared proxy', { TLS_PROXY_ADDRESSES: '127.0.0.1' }, 400],
 ])('X-Forwarded-For is %s', async (_description, variables, expectedStatus) => {
-  const instance = await startSecondInstance(variables);
+  const instance = await startSecondInstance(server, { variables });
   await leaveOneHit(WRONG_CODE_LIMIT);
   await guessInviteCode(instance);
   expect(await guessInviteCode(instance, { 'x-forwarded-for': '127.0.0.2' })).toMatchObject({
@@ -73,7 +67,7 @@ test('a device can send 600 calls in a row', async () => {
 
 test('a session over the request limit is refused, and another session is not', async () => {
   const { parent, child } = await createFamily(server);
-  const { url } = await startSecondInstance({ REQUESTS_PER_MINUTE: '1' });
+  const { url } = await startSecondInstance(server, { variables: { REQUESTS_PER_MINUTE: '1' } });
   await createHttpClient(url, child.token).get('/family');
   await expect(createHttpClient(url, child.token).get('/home')).rejects.toMatchObject({
     status: 429,

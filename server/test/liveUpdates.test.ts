@@ -1,9 +1,9 @@
 import { LIVE_UNAUTHENTICATED_CLOSE_CODE } from '@kaurimi/core/api/system';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createFamily, createTask } from '../../test/support/families';
 import { openLiveSocket } from '../../test/support/liveSocket';
-import { setUpTestServer, startTestServer } from '../../test/support/testServer';
+import { setUpTestServer, startSecondInstance } from '../../test/support/testServer';
 
 const server = setUpTestServer();
 
@@ -15,8 +15,7 @@ async function waitForNextMessage(subscription, causeMessage) {
 
 test('a write on one server instance reaches a socket on another', async () => {
   const { parent, child } = await createFamily(server);
-  const secondInstance = await startTestServer(server.environment, { clock: server.clock });
-  onTestFinished(secondInstance.close);
+  const secondInstance = await startSecondInstance(server);
   const subscription = await openLiveSocket(secondInstance, child.token);
   await waitForNextMessage(subscription, () => createTask(parent));
   expect(subscription.closeCode).toBeNull();

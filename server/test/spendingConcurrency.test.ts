@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS } from '@kaurimi/core/rules/duration';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
 import { getViewer, updateMember } from '../../test/support/families';
 import { createHttpClient } from '../../test/support/httpClient';
-import { setUpTestServer, startTestServer } from '../../test/support/testServer';
+import { setUpSecondInstance, setUpTestServer } from '../../test/support/testServer';
 import {
   buyMarketItem,
   countOutcomes,
@@ -18,13 +18,8 @@ import {
 
 const CALL_COUNT = 10;
 
-// One server queues a family's writes in memory. With two, only the database lock serializes them.
 const server = setUpTestServer();
-let secondServer;
-beforeAll(async () => {
-  secondServer = await startTestServer(server.environment, { clock: server.clock });
-});
-afterAll(() => secondServer?.close());
+const secondServer = setUpSecondInstance(server);
 
 let parent, child, sibling;
 beforeEach(async () => {

@@ -1,14 +1,12 @@
 import { createFamily, signIn } from './families';
+import { setPlan } from './leaderboard';
 
 export function createPremiumFamily(server, fields = {}) {
   return createFamily(server, { plan: 'premium', ...fields });
 }
 
 export function lapsePremium(server, family) {
-  return server.query("update families set plan = 'free', premium_lapsed_at = $2 where id = $1", [
-    family.id,
-    server.clock.now(),
-  ]);
+  return setPlan(server, family, 'free');
 }
 
 /** Links `relative`, or a new user with no family, to `members`. */

@@ -64,6 +64,11 @@ export async function getViewer(client) {
   return (await client.get('/home')).overview.viewer;
 }
 
+export async function updateFamily(parent, changes) {
+  await unlockPin(parent);
+  return parent.patch('/family', changes);
+}
+
 export async function updateMember(parent, member, changes) {
   await unlockPin(parent);
   return parent.patch(`/members/${member.id}`, changes);

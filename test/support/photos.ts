@@ -5,8 +5,12 @@ export function createImage({ width = 400, height = 300, background = 'teal' } =
   return sharp({ create: { width, height, channels: 3, background } });
 }
 
-export async function uploadPhoto(client, file = undefined, query = '') {
+export async function createPhotoUpload(file = undefined) {
   const formData = new FormData();
   formData.append('photo', new Blob([file ?? (await createImage().jpeg().toBuffer())]), 'photo.jpg');
-  return client.post(`/photos${query}`, formData);
+  return formData;
+}
+
+export async function uploadPhoto(client, file = undefined, query = '') {
+  return client.post(`/photos${query}`, await createPhotoUpload(file));
 }

@@ -1,17 +1,9 @@
-import sharp from 'sharp';
-
 import { createChallenge, linkRelative } from './community';
 import { createFamily, createTask, earnCoins, giveCoins, submitCompletion } from './families';
+import { uploadPhoto } from './photos';
 import { createBill, createMarketItem } from './spending';
 
-export async function createPhotoUpload() {
-  const jpeg = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-  const formData = new FormData();
-  formData.append('photo', new Blob([jpeg], { type: 'image/jpeg' }), 'photo.jpg');
-  return formData;
-}
+export { createPhotoUpload } from './photos';
 
 export async function createPopulatedFamily(server) {
   return populateFamily(server, await createFamily(server, { plan: 'premium', childNames: ['Mia', 'Leo'] }));
@@ -25,7 +17,7 @@ export async function populateFamily(server, { family, parent, children }) {
   await child.post('/cashouts', { coins: 10 });
   const goal = await child.post('/goals', { title: 'Bike', icon: 'bike', target: 500 });
   await child.post(`/goals/${goal.id}/deposit`, { coins: 20, from: 'spendable' });
-  const photo = await parent.post('/photos', await createPhotoUpload());
+  const photo = await uploadPhoto(parent);
   await parent.patch(`/members/${child.id}`, { avatarPhotoId: photo.id });
   const { link, relative } = await linkRelative(server, parent, [child]);
 

@@ -1,8 +1,6 @@
-import { onTestFinished } from 'vitest';
-
-import { createFamily, unlockPin, updateMember } from './families';
+import { createFamily, unlockPin, updateFamily, updateMember } from './families';
 import { postLedgerEntries } from './ledgerEntries';
-import { startTestServer, TEST_START_TIME } from './testServer';
+import { startSecondInstance, TEST_START_TIME } from './testServer';
 
 /** Creates a family whose child has the given balances and member settings. */
 export async function createSavingsFamily(
@@ -30,9 +28,8 @@ export async function setAllowance(parent, member, fields = {}) {
   });
 }
 
-export async function setTimeZone(parent, timeZone) {
-  await unlockPin(parent);
-  return parent.patch('/family', { timeZone });
+export function setTimeZone(parent, timeZone) {
+  return updateFamily(parent, { timeZone });
 }
 
 export function runJobsAt(server, instant) {
@@ -42,8 +39,7 @@ export function runJobsAt(server, instant) {
 
 /** Runs the jobs four times at once, on `server` and on a second instance that shares only its database. */
 export async function runJobsConcurrently(server, services = {}) {
-  const secondServer = await startTestServer(server.environment, { clock: server.clock, services });
-  onTestFinished(() => secondServer.close());
+  const secondServer = await startSecondInstance(server, { services });
   await Promise.all([server, secondServer, server, secondServer].map((instance) => instance.runJobs()));
 }
 

@@ -4,7 +4,7 @@ import { runDueJobs } from '@kaurimi/server/jobs/scheduler';
 import { createRuntime } from '@kaurimi/server/runtime';
 import { createProductionServices } from '@kaurimi/server/services/productionServices';
 import { parseSettings } from '@kaurimi/server/settings';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 
 import { AdjustableClock } from '../../dev/server/standIns';
 import { createTestEnvironment } from './testEnvironment';
@@ -12,10 +12,7 @@ import { createTestEnvironment } from './testEnvironment';
 /** A Monday. */
 export const TEST_START_TIME = '2027-03-01T10:00:00Z';
 
-/**
- * Starts the real server in this process, with an adjustable clock and no scheduler. Call it again with the
- * same `environment` and `clock` for a second instance that shares only the database.
- */
+/** Starts the real server in this process, with an adjustable clock and no scheduler. */
 export async function startTestServer(
   environment,
   { clock = new AdjustableClock(), services = {}, variables = {}, configureServer = undefined } = {},
@@ -60,4 +57,24 @@ export function setUpTestServer(options = {}) {
     await server.environment?.close();
   });
   return server;
+}
+
+/**
+ * Starts an instance that shares only the database and the clock of `server`, until the test ends. One instance
+ * queues a family's writes in memory, so only a second one contends for the database lock.
+ */
+export async function startSecondInstance(server, options = {}) {
+  const instance = await startTestServer(server.environment, { clock: server.clock, ...options });
+  onTestFinished(instance.close);
+  return instance;
+}
+
+/** Like `startSecondInstance`, but one instance serves every test of the file or `describe` block. */
+export function setUpSecondInstance(server) {
+  const instance = {};
+  beforeAll(async () => {
+    Object.assign(instance, await startTestServer(server.environment, { clock: server.clock }));
+  });
+  afterAll(() => instance.close?.());
+  return instance;
 }
