@@ -169,7 +169,8 @@ export const taskEndpoints = {
   list: defineEndpoint({
     method: 'GET',
     path: '/tasks',
-    summary: "List tasks, newest first. Without parent rights, only the caller's own and those open to all",
+    summary:
+      "List tasks, newest first. Without parent rights, only the caller's own and those open to all. `status=open` includes rejected tasks",
     access: 'member',
     query: pageQuerySchema.extend({ status: taskStatusSchema.optional() }),
     response: createPageSchema(taskSchema),

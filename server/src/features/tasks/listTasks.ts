@@ -28,6 +28,11 @@ function listArchivedTasks(context: MemberContext, beforeSequence: number): Prom
   );
 }
 
+/** A rejected task can be done again, so the `open` filter includes it. */
+function matchesStatusFilter({ status }: Task, filter: TaskStatus | undefined): boolean {
+  return filter === undefined || status === filter || (filter === 'open' && status === 'rejected');
+}
+
 /** Statuses are derived, so current tasks are filtered in memory. Only archived tasks are paged in SQL. */
 export async function listTasks(
   context: MemberContext,
@@ -41,10 +46,7 @@ export async function listTasks(
   ]);
   const tasks = await serializeVisibleTasks(context, [...currentTasks, ...archivedTasks]);
   const matchingTasks = tasks
-    .filter(
-      (task) =>
-        task.sequence < beforeSequence && (query.status === undefined || task.status === query.status),
-    )
+    .filter((task) => task.sequence < beforeSequence && matchesStatusFilter(task, query.status))
     .sort((first, second) => second.sequence - first.sequence);
   return buildPage(
     matchingTasks,
