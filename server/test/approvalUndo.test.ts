@@ -8,6 +8,7 @@ import {
   submitCompletion,
   updateMember,
 } from '../../test/support/families';
+import { runJobsAt } from '../../test/support/savings';
 import { setUpTestServer } from '../../test/support/testServer';
 
 const server = setUpTestServer();
@@ -127,4 +128,14 @@ test('the undoable list has the approvals of the last 24 hours, newest first', a
   server.clock.advanceBy(2 * MINUTE_MS);
   await earnCoins(parent, child, 3);
   expect((await parent.get('/rewards/undoable')).items).toMatchObject([{ paidCoins: 3 }, { paidCoins: 2 }]);
+});
+
+test('interest that was paid on an undone reward stays', async () => {
+  const { parent, child } = await createFamily(server);
+  await updateMember(parent, child, { interestRatePct: 10, interestPeriod: 'weekly' });
+  server.clock.setTime('2027-03-07T20:00:00Z');
+  const request = await earnCoins(parent, child, 500);
+  await runJobsAt(server, '2027-03-08T00:01:00Z');
+  await parent.post(`/requests/${request.id}/undo`);
+  expect(await getViewer(child)).toMatchObject({ ...UNPAID_MEMBER, savings: 10 });
 });

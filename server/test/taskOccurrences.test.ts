@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@kaurimi/core/rules/duration';
+import { MAX_BALANCE } from '@kaurimi/core/rules/limits';
 import { describe, expect, test } from 'vitest';
 
-import { addMember, createFamily, createTask, getViewer } from '../../test/support/families';
+import { addMember, createFamily, createTask, getViewer, giveCoins } from '../../test/support/families';
 import { completeAndApprove, completeTask, createFamilyWithTask, fetchTask } from '../../test/support/tasks';
 import { setUpTestServer } from '../../test/support/testServer';
 
@@ -187,6 +188,34 @@ describe('automatic approval', () => {
     await addMember(server, parent, { name: 'Ben', role: 'parent' });
     const task = await createTask(parent, { assigneeId: parent.id, autoApprove: true });
     expect((await completeTask(parent, task)).status).toBe('pending');
+  });
+
+  test('does not apply to a parent who reassigned the task to themselves', async () => {
+    const { parent, task } = await setUpTaskForMia({ autoApprove: true });
+    const secondParent = await addMember(server, parent, { name: 'Ben', role: 'parent' });
+    await secondParent.patch(`/tasks/${task.id}`, { assigneeId: secondParent.id });
+    expect((await completeTask(secondParent, task)).status).toBe('pending');
+  });
+
+  test.each([
+    [{ reward: 500 }, 'pending'],
+    [{ recurrence: 'daily' }, 'pending'],
+    [{ title: 'Feed both cats' }, 'approved'],
+  ])(
+    "after a parent's edit %j of their own task, their completion is %s",
+    async (changes, expectedStatus) => {
+      const { parent } = await createFamily(server, { childNames: [] });
+      const secondParent = await addMember(server, parent, { name: 'Ben', role: 'parent' });
+      const task = await createTask(parent, { assigneeId: secondParent.id, autoApprove: true });
+      await secondParent.patch(`/tasks/${task.id}`, changes);
+      expect((await completeTask(secondParent, task)).status).toBe(expectedStatus);
+    },
+  );
+
+  test('leaves a completion pending when its reward would exceed the balance limit', async () => {
+    const { parent, mia, task } = await setUpTaskForMia({ autoApprove: true });
+    await giveCoins(parent, mia, MAX_BALANCE);
+    expect((await completeTask(mia, task)).status).toBe('pending');
   });
 });
 

@@ -3,12 +3,13 @@ import { type CompletionInput, MAX_BACKDATE_DAYS, taskRefusals } from '@kaurimi/
 import { DAY_MS, MINUTE_MS } from '@kaurimi/core/rules/duration';
 import { getLocalDate } from '@kaurimi/core/rules/timeZone';
 
-import { getVisibleMember } from '../../context/guards';
+import { getMember, getVisibleMember } from '../../context/guards';
 import type { MemberContext, MemberWriteContext } from '../../context/types';
 import { attachPhoto } from '../photos/photoRetention';
 import { approveAutomatically, approveRequest } from '../requests/decisions';
 import { insertRequest, listApprovers, notifyApprovers } from '../requests/insertRequest';
 import type { RequestRow } from '../requests/tables';
+import { hasCapacityForPayment } from '../rewards/paymentCapacity';
 import { assertOccurrenceAvailable, saveClaim } from './claims';
 import { loadOccurrenceState } from './occurrenceState';
 import type { TaskRow } from './tables';
@@ -33,6 +34,8 @@ function resolveDoneAt(now: Date, task: TaskRow, doneAt: string | undefined): Da
 /** Automatic approval stands in for the parent who enabled it, so it never covers that parent's own work. */
 function qualifiesForAutoApproval(context: MemberContext, task: TaskRow, request: RequestRow): boolean {
   if (task.autoApprovalSetBy === null || request.isBackdated) return false;
+  // A refused payment would also roll back the completion.
+  if (!hasCapacityForPayment(getMember(context, request.memberId), request.coins)) return false;
   if (task.autoApprovalSetBy !== request.memberId) return true;
   return listApprovers(context, request).some((approver) => approver.id === request.memberId);
 }

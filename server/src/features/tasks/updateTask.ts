@@ -87,11 +87,27 @@ async function carryOverOccurrence(
   };
 }
 
-function resolveAutoApproval({ viewer }: MemberContext, task: TaskRow, changes: TaskChanges): string | null {
+function isScheduleChanged(task: TaskRow, rescheduledTask: TaskRow): boolean {
+  return !isDeepStrictEqual(rescheduledTask, { ...task });
+}
+
+function isCompletableBy({ assigneeId, rotationIds }: TaskRow, memberId: string): boolean {
+  if (rotationIds.length > 0) return rotationIds.includes(memberId);
+  return assigneeId === null || assigneeId === memberId;
+}
+
+/** An editor who could earn more by the edit takes over the automatic approval, so it excludes their own work. */
+function resolveAutoApproval(
+  { viewer }: MemberContext,
+  task: TaskRow,
+  rescheduledTask: TaskRow,
+  changes: TaskChanges,
+): string | null {
   if (!(changes.autoApprove ?? task.autoApprovalSetBy !== null)) return null;
-  // Whoever changes the reward takes over the pre-approval, so a parent cannot raise their own unchecked.
   const isRewardChanged = changes.reward !== undefined && changes.reward !== task.reward;
-  return isRewardChanged ? viewer.id : (task.autoApprovalSetBy ?? viewer.id);
+  const isOwnScheduleChanged =
+    isScheduleChanged(task, rescheduledTask) && isCompletableBy(rescheduledTask, viewer.id);
+  return isRewardChanged || isOwnScheduleChanged ? viewer.id : (task.autoApprovalSetBy ?? viewer.id);
 }
 
 export async function updateTask(
@@ -105,9 +121,9 @@ export async function updateTask(
   const schedule = resolveSchedule(context, state, changes);
   const scheduleChanges = { ...schedule, ...resolveAssignment(context, state, schedule, changes) };
   const rescheduledTask = { ...task, ...scheduleChanges };
-  const occurrenceChanges = isDeepStrictEqual(rescheduledTask, { ...task })
-    ? {}
-    : { ...(await carryOverOccurrence(context, state, rescheduledTask)), scheduleChangedAt: context.nowIso };
+  const occurrenceChanges = isScheduleChanged(task, rescheduledTask)
+    ? { ...(await carryOverOccurrence(context, state, rescheduledTask)), scheduleChangedAt: context.nowIso }
+    : {};
 
   const { title, reward, icon, checklist, photoRequired } = changes;
   return context.db
@@ -118,7 +134,7 @@ export async function updateTask(
       icon,
       checklist,
       photoRequired,
-      autoApprovalSetBy: resolveAutoApproval(context, task, changes),
+      autoApprovalSetBy: resolveAutoApproval(context, task, rescheduledTask, changes),
       ...scheduleChanges,
       ...occurrenceChanges,
     })
