@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { MAX_PHOTO_BYTES } from '@kaurimi/core/api/photos';
 import { DAY_MS } from '@kaurimi/core/rules/duration';
 import sharp from 'sharp';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { createFamily, createTask } from '../../test/support/families';
 import { createImage, uploadPhoto } from '../../test/support/photos';
@@ -170,5 +170,21 @@ describe('retention', () => {
     const { family, child } = await createFamily(server);
     await uploadPhoto(child);
     expect(await countFilesAfterDays(family, 8)).toBe(0);
+  });
+
+  test("a file that cannot be deleted does not keep another family's photos", async () => {
+    const blockedFamily = await createFamily(server);
+    const { id } = await uploadPhoto(blockedFamily.child);
+    const blockedPath = path.join(server.runtime.settings.PHOTO_DIR, blockedFamily.family.id, `${id}.jpg`);
+    // Deleting a directory as a file fails, even for root.
+    await rm(blockedPath);
+    await mkdir(blockedPath);
+    onTestFinished(() => rm(blockedPath, { recursive: true }));
+    const { family, child } = await createFamily(server);
+    await uploadPhoto(child);
+    server.clock.advanceBy(9 * DAY_MS);
+
+    await expect(server.runJobs()).rejects.toThrow('delete-expired-photos');
+    expect(await listPhotoFiles(family)).toEqual([]);
   });
 });

@@ -1,9 +1,11 @@
 import { photoRefusals } from '@kaurimi/core/api/photos';
 import { RefusalError } from '@kaurimi/core/api/refusals';
 import { addMilliseconds } from '@kaurimi/core/rules/duration';
+import pMap from 'p-map';
 
 import type { BaseContext, FamilyWriteContext, MemberWriteContext } from '../../context/types';
 import { defineStatement } from '../../db/connection';
+import type { PhotoTable } from './tables';
 
 const updatePhotoExpiry = defineStatement(
   'update_photo_expiry',
@@ -31,15 +33,21 @@ export function cancelPhotoExpiry(context: FamilyWriteContext, photoId: string):
   context.pipelineStatement(updatePhotoExpiry, [photoId, null]);
 }
 
-export async function deleteExpiredPhotos({ db, services, nowIso }: BaseContext): Promise<void> {
-  const photos = await db
+/** The file goes first: after a crash, the remaining row makes the next run retry. */
+async function deletePhoto(
+  { db, services }: BaseContext,
+  { id, familyId }: Pick<PhotoTable, 'id' | 'familyId'>,
+): Promise<void> {
+  await services.photoStorage.remove(familyId, id);
+  await db.deleteFrom('photos').where('id', '=', id).execute();
+}
+
+/** A file that cannot be deleted fails the job, but only after every other photo was tried. */
+export async function deleteExpiredPhotos(context: BaseContext): Promise<void> {
+  const photos = await context.db
     .selectFrom('photos')
     .select(['id', 'familyId'])
-    .where('expiresAt', '<=', nowIso)
+    .where('expiresAt', '<=', context.nowIso)
     .execute();
-  for (const { id, familyId } of photos) {
-    // The file goes first: after a crash, the remaining row makes the next run retry.
-    await services.photoStorage.remove(familyId, id);
-    await db.deleteFrom('photos').where('id', '=', id).execute();
-  }
+  await pMap(photos, (photo) => deletePhoto(context, photo), { concurrency: 1, stopOnError: false });
 }
