@@ -206,3 +206,17 @@ test("a device that joined by invite code cannot delete the member's account", a
   const device = await joinWithCode(server, (await parent.post(`/members/${adult.id}/invite`)).inviteCode);
   await expect(device.delete('/account')).rejects.toMatchObject({ code: 'email_required' });
 });
+
+test('a child who deletes their account stays a member, with their name and coins', async () => {
+  const { parent } = await createFamily(server, { childNames: [] });
+  const member = await parent.post('/members', { name: 'Mia', role: 'child' });
+  await giveCoins(parent, member, 30);
+  const user = await signIn(server);
+  await user.post('/session/invite', { inviteCode: member.inviteCode });
+  await user.delete('/account');
+  expect((await parent.get('/members')).items.at(-1)).toMatchObject({
+    name: 'Mia',
+    userId: null,
+    spendable: 30,
+  });
+});

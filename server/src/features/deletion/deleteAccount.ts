@@ -46,19 +46,18 @@ async function expireMemberPhotos(
     .execute();
 }
 
-/** The user must no longer be a member. Their sessions, family links and aliases go by cascade. */
+/** The user must not be an adult member any more. Their sessions, family links and aliases go by cascade. */
 export async function deleteUser(context: TransactionContext, userId: string): Promise<void> {
   for (const alias of await lockAliases(context, userId)) {
     await replaceAlias(context, alias, getTranslator(alias.language)('settings.deletedAccountName'));
     await expireMemberPhotos(context, alias);
     context.changedFamilyIds.add(alias.familyId);
   }
-  const user = await context.db
-    .deleteFrom('users')
-    .where('id', '=', userId)
-    .returning('email')
-    .executeTakeFirst();
-  if (user) await context.db.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+  const { db } = context;
+  const userEmail = db.selectFrom('users').select('email').where('id', '=', userId);
+  // A sign-in locks the code and then the user, so the opposite order could deadlock with it.
+  await db.deleteFrom('signInCodes').where('email', '=', userEmail).execute();
+  await db.deleteFrom('users').where('id', '=', userId).execute();
 }
 
 async function leaveFamily(context: SessionWriteContext, familyId: string): Promise<void> {
@@ -66,6 +65,15 @@ async function leaveFamily(context: SessionWriteContext, familyId: string): Prom
   const viewer = familyState.members.find(({ id }) => id === context.session.memberId);
   // A parent may have removed the member while this request waited for the lock.
   if (!viewer) return;
+  if (viewer.role === 'child') {
+    // Only a parent removes a child. Without its aliases, the member also keeps its name.
+    await context.db
+      .deleteFrom('userAliases')
+      .where('userId', '=', viewer.userId)
+      .where('sourceId', '=', viewer.id)
+      .execute();
+    return;
+  }
   if (viewer.hasParentRights) assertPinUnlocked(context);
   await removeMember({ ...context, ...familyState, viewer }, viewer);
 }
