@@ -3,6 +3,7 @@ import { DAY_MS } from '@kaurimi/core/rules/duration';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { createFamily, getViewer } from '../../test/support/families';
+import { removeMember } from '../../test/support/members';
 import { setUpTestServer } from '../../test/support/testServer';
 import {
   createBill,
@@ -242,6 +243,19 @@ test("removing a member drops their share and leaves the other's amount unchange
   await createBill(parent, [child, sibling], { total: 20 });
   await parent.delete(`/members/${sibling.id}`);
   expect(await listBills()).toMatchObject([{ shares: [{ memberId: child.id, amount: 10 }] }]);
+});
+
+test('removing the only payer deletes the bill', async () => {
+  await createBill(parent, [child], { recurrence: 'weekly' });
+  await removeMember(parent, child);
+  expect(await listBills()).toEqual([]);
+});
+
+test('removing the last member who owes a one-time bill settles it', async () => {
+  await payBill(child, await createBill(parent, [child, sibling]));
+  await removeMember(parent, sibling);
+  server.clock.advanceBy(8 * DAY_MS);
+  expect(await listBills()).toEqual([]);
 });
 
 describe('a holiday fund', () => {

@@ -1,14 +1,12 @@
 import { type BillPayment, billRefusals } from '@kaurimi/core/api/bills';
 import { RefusalError } from '@kaurimi/core/api/refusals';
 import { countUnpaidPeriods, getBillPeriodStart } from '@kaurimi/core/rules/bills';
-import { addMilliseconds, DAY_MS } from '@kaurimi/core/rules/duration';
 
 import type { MemberContext, MemberWriteContext } from '../../context/types';
 import { postEntries } from '../../ledger/postEntries';
 import { getBill } from './queries';
+import { calculateListedUntil } from './settlement';
 import type { BillShareRow, BillWithShares } from './tables';
-
-const SETTLED_BILL_VISIBILITY_MS = 7 * DAY_MS;
 
 /** Refuses unless `payment` names exactly the viewer's oldest unpaid period and its amount. */
 function getPayableShare(context: MemberContext, bill: BillWithShares, payment: BillPayment): BillShareRow {
@@ -27,12 +25,6 @@ function getPayableShare(context: MemberContext, bill: BillWithShares, payment: 
     throw new RefusalError(billRefusals.shareChanged, { count: share.amount });
   }
   return share;
-}
-
-/** A holiday fund is never settled, because it keeps showing its collected coins. */
-function isSettledByPayment(bill: BillWithShares, paidShare: BillShareRow): boolean {
-  if (bill.recurrence !== 'none' || bill.kind === 'holiday_fund') return false;
-  return bill.shares.every((share) => share === paidShare || share.unpaidPeriodIndex > 0);
 }
 
 export async function payBill(
@@ -54,9 +46,7 @@ export async function payBill(
     .updateTable('bills')
     .set({
       collectedCoins: bill.collectedCoins + share.amount,
-      listedUntil: isSettledByPayment(bill, share)
-        ? addMilliseconds(context.now, SETTLED_BILL_VISIBILITY_MS).toISOString()
-        : null,
+      listedUntil: calculateListedUntil(bill, share.memberId, context.now),
     })
     .where('id', '=', bill.id)
     .execute();

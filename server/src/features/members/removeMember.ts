@@ -1,5 +1,6 @@
 import type { MemberWriteContext } from '../../context/types';
 import type { MemberRow } from '../../db/tables';
+import { removeMemberFromBills } from '../bills/removeMemberFromBills';
 import { removeMemberFromGoals } from '../goals/removeMemberFromGoals';
 import { closeRequest } from '../requests/decisions';
 import { revokeAccess } from './memberSessions';
@@ -25,6 +26,7 @@ export async function removeMember(context: MemberWriteContext, member: MemberRo
   await cancelPendingRequests(context, member);
   await removeMemberFromGoals(context, member);
   await removeMemberFromTasks(context, member);
+  await removeMemberFromBills(context, member);
   await replaceAvatar(context, member, null);
   await revokeAccess(context, [member]);
   await context.db.deleteFrom('notifications').where('memberId', '=', member.id).execute();
