@@ -1,16 +1,11 @@
 import { DAY_MS } from '@kaurimi/core/rules/duration';
 import { expect, test } from 'vitest';
 
-import { createFamily, getViewer, submitCompletion, unlockPin } from '../../test/support/families';
+import { createFamily, getViewer, submitCompletion, updateFamily } from '../../test/support/families';
 import { createFundedFamily } from '../../test/support/spending';
 import { setUpTestServer } from '../../test/support/testServer';
 
 const server = setUpTestServer();
-
-async function updateFamily(parent, changes) {
-  await unlockPin(parent);
-  return parent.patch('/family', changes);
-}
 
 test('a change leaves the other settings as they were', async () => {
   const { family, parent } = await createFamily(server, { childNames: [] });

@@ -1,4 +1,4 @@
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { lapsePremium, linkRelative } from '../../test/support/community';
 import {
@@ -12,7 +12,7 @@ import {
 import { addConfirmedAdult, joinWithCode, setParentRights } from '../../test/support/members';
 import { uploadPhoto } from '../../test/support/photos';
 import { countOutcomes } from '../../test/support/spending';
-import { setUpTestServer, startTestServer } from '../../test/support/testServer';
+import { setUpTestServer, startSecondInstance } from '../../test/support/testServer';
 
 const server = setUpTestServer();
 const THREE_CHILDREN = ['Mia', 'Leo', 'Ivy'];
@@ -73,8 +73,7 @@ describe('the member limit', () => {
 
   test('two parents who add a fifth member at once, on two servers, add one', async () => {
     const { parent } = await createFamily(server, { childNames: ['Mia', 'Leo'] });
-    const secondServer = await startTestServer(server.environment, { clock: server.clock });
-    onTestFinished(secondServer.close);
+    const secondServer = await startSecondInstance(server);
     const secondParent = await addMember(secondServer, parent, { name: 'Ben', role: 'parent' });
     const calls = [parent, secondParent].map((client) => client.post('/members', NEW_CHILD));
     expect(await countOutcomes(calls)).toEqual({ ok: 1, plan_limit: 1 });

@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@kaurimi/core/rules/duration';
-import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { addMember, createFamily, generateEmail, TEST_PIN, unlockPin } from '../../test/support/families';
 import { createHttpClient } from '../../test/support/httpClient';
 import { addConfirmedAdult } from '../../test/support/members';
 import { countOutcomes } from '../../test/support/spending';
-import { setUpTestServer, startTestServer } from '../../test/support/testServer';
+import { setUpTestServer, startSecondInstance } from '../../test/support/testServer';
 
 const server = setUpTestServer();
 const WRONG_PIN = '0000';
@@ -29,8 +29,7 @@ function renameFamily(client) {
 }
 
 async function connectToNewServer(client) {
-  const newServer = await startTestServer(server.environment, { clock: server.clock });
-  onTestFinished(newServer.close);
+  const newServer = await startSecondInstance(server);
   return createHttpClient(newServer.url, client.token);
 }
 

@@ -1,10 +1,11 @@
 import { DAY_MS } from '@kaurimi/core/rules/duration';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
-import { createFamily, getViewer, unlockPin } from '../../test/support/families';
+import { createFamily, getViewer } from '../../test/support/families';
 import { createHttpClient } from '../../test/support/httpClient';
+import { removeMember } from '../../test/support/members';
 import { completeAndApprove, completeTask, createFamilyWithTask, fetchTask } from '../../test/support/tasks';
-import { setUpTestServer, startTestServer } from '../../test/support/testServer';
+import { setUpSecondInstance, setUpTestServer } from '../../test/support/testServer';
 
 const server = setUpTestServer();
 
@@ -20,17 +21,8 @@ function setUpRotation(fields = {}) {
   }));
 }
 
-async function removeMember(parent, member) {
-  await unlockPin(parent);
-  await parent.delete(`/members/${member.id}`);
-}
-
 describe('concurrent calls on two server instances', () => {
-  let secondServer;
-  beforeAll(async () => {
-    secondServer = await startTestServer(server.environment, { clock: server.clock });
-  });
-  afterAll(() => secondServer.close());
+  const secondServer = setUpSecondInstance(server);
 
   function postToBothServers(member, path, callCount) {
     const clients = [member, createHttpClient(secondServer.url, member.token)];

@@ -1,5 +1,6 @@
 import type { AssignmentStatus } from '@kaurimi/core/api/tasks';
 import { addDays, type CalendarDate } from '@kaurimi/core/rules/calendar';
+import type { PeriodRange } from '@kaurimi/core/rules/leaderboardPeriod';
 import { isPausedOn } from '@kaurimi/core/rules/pauses';
 import { isDateInOccurrence, listOccurrences, type Occurrence } from '@kaurimi/core/rules/recurrence';
 import { getDayStartInstant, getLocalDate } from '@kaurimi/core/rules/timeZone';
@@ -20,12 +21,6 @@ export interface Assignment {
   isAssigned: boolean;
 }
 
-interface DateRange {
-  startDate: CalendarDate;
-  /** Inclusive. */
-  endDate: CalendarDate;
-}
-
 const LONGEST_OCCURRENCE_DAYS = 31;
 
 function listTasksActiveSince(context: FamilyContext, date: CalendarDate): Promise<TaskRow[]> {
@@ -44,7 +39,7 @@ function listTasksActiveSince(context: FamilyContext, date: CalendarDate): Promi
 }
 
 /** Lists completions of the occurrences that overlap `range`, and completions whose work date is in it. */
-function listCompletions(context: FamilyContext, tasks: TaskRow[], range: DateRange) {
+function listCompletions(context: FamilyContext, tasks: TaskRow[], range: PeriodRange) {
   return context.db
     .selectFrom('requests')
     .select(['refId', 'memberId', 'status', 'workDate', 'occurrenceDate'])
@@ -90,7 +85,7 @@ function getExpectedAssignment(
 }
 
 /** Lists the family's assignments dated within `range`, in task order. */
-export async function listAssignments(context: FamilyContext, range: DateRange): Promise<Assignment[]> {
+export async function listAssignments(context: FamilyContext, range: PeriodRange): Promise<Assignment[]> {
   const tasks = await listTasksActiveSince(context, range.startDate);
   const completions = await listCompletions(context, tasks, range);
   const assignments = tasks.flatMap((task) => {
