@@ -29,8 +29,8 @@ let callers;
 let ids;
 
 beforeAll(async () => {
-  const household = await createPopulatedFamily(server);
-  const { parent, child, sibling, relative } = household;
+  const fixture = await createPopulatedFamily(server);
+  const { parent, child, sibling, relative } = fixture;
   const removedMember = await addMember(server, parent, { name: 'Ben', role: 'parent' });
   await confirmEmail(server, removedMember);
   await parent.delete(`/members/${removedMember.id}`);
@@ -39,7 +39,7 @@ beforeAll(async () => {
   const parentWithoutPin = await signIn(server, parent.email);
   const nobody = createHttpClient(server.url);
   callers = { nobody, removedMember, relative, otherParent, sibling, child, parentWithoutPin, parent };
-  ids = household.ids;
+  ids = fixture.ids;
   await rollBackAllWrites(server);
 });
 

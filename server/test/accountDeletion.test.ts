@@ -14,9 +14,10 @@ import {
   unlockPin,
   updateMember,
 } from '../../test/support/families';
+import { countOutcomes } from '../../test/support/httpClient';
 import { addConfirmedAdult, joinWithCode, removeMember } from '../../test/support/members';
 import { uploadPhoto } from '../../test/support/photos';
-import { countOutcomes, listLedgerRows, sendCoins } from '../../test/support/spending';
+import { listLedgerRows, sendCoins } from '../../test/support/spending';
 import { setUpTestServer } from '../../test/support/testServer';
 
 const server = setUpTestServer();

@@ -253,8 +253,10 @@ describe('creating and deleting', () => {
 
   test("another family's challenge is not found", async () => {
     const { challenge } = await startChallenge();
-    const { parent: stranger } = await createPremiumFamily(server, { childNames: [] });
-    await expect(stranger.delete(`/challenges/${challenge.id}`)).rejects.toMatchObject({ code: 'not_found' });
+    const { parent: foreignMember } = await createPremiumFamily(server, { childNames: [] });
+    await expect(foreignMember.delete(`/challenges/${challenge.id}`)).rejects.toMatchObject({
+      code: 'not_found',
+    });
   });
 });
 

@@ -14,10 +14,10 @@ async function listDigests(member) {
 }
 
 async function createActiveFamily(fields = {}) {
-  const household = await createPremiumFamily(server, fields);
-  await earnCoins(household.parent, household.mia, 10);
-  await earnCoins(household.parent, household.leo, 50);
-  return household;
+  const fixture = await createPremiumFamily(server, fields);
+  await earnCoins(fixture.parent, fixture.mia, 10);
+  await earnCoins(fixture.parent, fixture.leo, 50);
+  return fixture;
 }
 
 test("the digest is sent at 18:00 on Sunday in the family's time zone", async () => {

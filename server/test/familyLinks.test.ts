@@ -10,8 +10,8 @@ import {
   linkRelative,
 } from '../../test/support/community';
 import { addMember, createFamily, signIn } from '../../test/support/families';
+import { countOutcomes } from '../../test/support/httpClient';
 import { uploadPhoto } from '../../test/support/photos';
-import { countOutcomes } from '../../test/support/spending';
 import { setUpTestServer } from '../../test/support/testServer';
 
 const server = setUpTestServer();
@@ -177,8 +177,8 @@ describe('ending a link', () => {
     "another family's parent cannot end it through %s",
     async (path) => {
       const { link } = await createLinkedFamily(server);
-      const { parent: stranger } = await createFamily(server, { childNames: [] });
-      await expect(stranger.delete(`${path}/${link.id}`)).rejects.toMatchObject({ code: 'not_found' });
+      const { parent: foreignMember } = await createFamily(server, { childNames: [] });
+      await expect(foreignMember.delete(`${path}/${link.id}`)).rejects.toMatchObject({ code: 'not_found' });
     },
   );
 

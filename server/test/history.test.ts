@@ -43,8 +43,8 @@ test("an earner is refused a sibling's rows", async () => {
 
 test("another family's member is not found", async () => {
   const { child } = await createFamily(server);
-  const { parent: stranger } = await createFamily(server, { childNames: [] });
-  await expect(listCoins(stranger, `memberId=${child.id}`)).rejects.toMatchObject({ code: 'not_found' });
+  const { parent: foreignMember } = await createFamily(server, { childNames: [] });
+  await expect(listCoins(foreignMember, `memberId=${child.id}`)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('the member and kind filters apply alone and together', async () => {

@@ -200,10 +200,10 @@ describe('follow-through', () => {
   const PATH = '/leaderboard/follow-through';
 
   async function createFamilyWithDailyTask() {
-    const household = await createPremiumFamily(server);
-    const task = await createTask(household.parent, { assigneeId: household.mia.id, recurrence: 'daily' });
-    await household.mia.post(`/tasks/${task.id}/done`);
-    return household;
+    const fixture = await createPremiumFamily(server);
+    const task = await createTask(fixture.parent, { assigneeId: fixture.mia.id, recurrence: 'daily' });
+    await fixture.mia.post(`/tasks/${task.id}/done`);
+    return fixture;
   }
 
   test("counts waiting work as done, and leaves out today's open task", async () => {

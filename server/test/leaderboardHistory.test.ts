@@ -8,11 +8,11 @@ const server = setUpTestServer();
 
 /** Mia leads last week with 20 coins, and Leo's 50 coins from that week still wait for approval. */
 async function createProvisionalWeek() {
-  const household = await createPremiumFamily(server);
-  await earnCoins(household.parent, household.mia, 20);
-  const request = await submitCompletion(household.parent, household.leo, { reward: 50 });
+  const fixture = await createPremiumFamily(server);
+  await earnCoins(fixture.parent, fixture.mia, 20);
+  const request = await submitCompletion(fixture.parent, fixture.leo, { reward: 50 });
   setDate(server, '2027-03-08');
-  return { ...household, request };
+  return { ...fixture, request };
 }
 
 async function getWinCount(member) {

@@ -119,18 +119,14 @@ test.each(SCENARIOS)('in %s, every board equals a plain sum over the ledger', as
     fc.array(operationArbitrary, { minLength: 30, maxLength: 45 }),
     async (operations) => {
       server.clock.setTime(new Date(Date.parse(startTime) - MAX_BACKDATE_HOURS * HOUR_MS));
-      const household = await createPremiumFamily(server, { timeZone, childNames: CHILD_NAMES });
-      const doneTimes = await runOperations(household, operations);
+      const fixture = await createPremiumFamily(server, { timeZone, childNames: CHILD_NAMES });
+      const doneTimes = await runOperations(fixture, operations);
 
-      const weekRows = await listLedgerRows(household.family, doneTimes, 'week');
-      const monthRows = await listLedgerRows(household.family, doneTimes, 'month');
-      await expectPeriodsToMatchLedger(household, 'week', weekRows);
-      await expectPeriodsToMatchLedger(household, 'month', monthRows);
-      await expectBoardRows(
-        household.parent,
-        'period=all',
-        calculateExpectedRows(household.children, weekRows),
-      );
+      const weekRows = await listLedgerRows(fixture.family, doneTimes, 'week');
+      const monthRows = await listLedgerRows(fixture.family, doneTimes, 'month');
+      await expectPeriodsToMatchLedger(fixture, 'week', weekRows);
+      await expectPeriodsToMatchLedger(fixture, 'month', monthRows);
+      await expectBoardRows(fixture.parent, 'period=all', calculateExpectedRows(fixture.children, weekRows));
     },
   );
   await fc.assert(property, { seed: Date.parse(startTime) / 1000, numRuns: 2, endOnFailure: true });

@@ -22,11 +22,11 @@ test('a write on one server instance reaches a socket on another', async () => {
 });
 
 test("a socket receives nothing for another family's write", async () => {
-  const stranger = (await createFamily(server)).child;
+  const foreignMember = (await createFamily(server)).child;
   const { parent, child } = await createFamily(server);
-  const strangerSubscription = await openLiveSocket(server, stranger.token);
+  const foreignSubscription = await openLiveSocket(server, foreignMember.token);
   await waitForNextMessage(await openLiveSocket(server, child.token), () => createTask(parent));
-  expect(strangerSubscription.messageCount).toBe(1);
+  expect(foreignSubscription.messageCount).toBe(1);
 });
 
 test('signing out closes the socket', async () => {

@@ -53,9 +53,9 @@ const ODD_VALUES = [
   ...ODD_DATES,
 ];
 
-let household;
+let fixture;
 beforeAll(async () => {
-  household = await createPopulatedFamily(server);
+  fixture = await createPopulatedFamily(server);
   await server.query(`update sessions set pin_unlocked_until = '2100-01-01'`);
   await rollBackAllWrites(server);
 });
@@ -65,7 +65,7 @@ function generateOddValue(random, schema) {
   if (random.pickBoolean(0.4)) return random.pickItem(ODD_VALUES);
   if (schema.anyOf) return generateOddValue(random, random.pickItem(schema.anyOf));
   if (schema.enum) return random.pickItem(schema.enum);
-  if (schema.format === 'uuid') return random.pickItem([UNKNOWN_ID, ...Object.values(household.ids)]);
+  if (schema.format === 'uuid') return random.pickItem([UNKNOWN_ID, ...Object.values(fixture.ids)]);
   if (schema.format?.startsWith('date')) return random.pickItem(ODD_DATES);
   switch (schema.type) {
     case 'integer':
@@ -100,7 +100,7 @@ function describeTarget(endpoint) {
   return {
     endpoint,
     fields,
-    sampleCall: buildSampleCall(endpoint, household.ids, TEST_START_TIME.slice(0, 10)),
+    sampleCall: buildSampleCall(endpoint, fixture.ids, TEST_START_TIME.slice(0, 10)),
   };
 }
 
@@ -112,7 +112,7 @@ function generateMalformedCall(random, { endpoint, fields, sampleCall }) {
     // A URL cannot carry an unpaired surrogate.
     call[part][name] = part === 'body' ? value : String(value).toWellFormed();
   }
-  const { parent, child, relative } = household;
+  const { parent, child, relative } = fixture;
   const callersByAccess = { session: [relative, parent], member: [child, parent] };
   return { endpoint, call, caller: random.pickItem(callersByAccess[endpoint.access] ?? [parent]) };
 }
@@ -153,9 +153,9 @@ test.each([
 ])('a %s body that is not the expected object causes no server error (%#)', async (contentType, body) => {
   const failedRoutes = [];
   for (const endpoint of ENDPOINTS.filter(({ method }) => method !== 'GET')) {
-    const { params } = buildSampleCall(endpoint, household.ids);
+    const { params } = buildSampleCall(endpoint, fixture.ids);
     const headers = {
-      authorization: `Bearer ${household.parent.token}`,
+      authorization: `Bearer ${fixture.parent.token}`,
       'content-type': contentType,
       'idempotency-key': 'key',
     };

@@ -9,9 +9,9 @@ import {
   unlockPin,
   updateMember,
 } from '../../test/support/families';
+import { countOutcomes } from '../../test/support/httpClient';
 import { addConfirmedAdult, joinWithCode, setParentRights } from '../../test/support/members';
 import { uploadPhoto } from '../../test/support/photos';
-import { countOutcomes } from '../../test/support/spending';
 import { setUpTestServer, startSecondInstance } from '../../test/support/testServer';
 
 const server = setUpTestServer();

@@ -2,9 +2,8 @@ import { MINUTE_MS } from '@kaurimi/core/rules/duration';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { addMember, createFamily, generateEmail, TEST_PIN, unlockPin } from '../../test/support/families';
-import { createHttpClient } from '../../test/support/httpClient';
+import { countOutcomes, createHttpClient } from '../../test/support/httpClient';
 import { addConfirmedAdult } from '../../test/support/members';
-import { countOutcomes } from '../../test/support/spending';
 import { setUpTestServer, startSecondInstance } from '../../test/support/testServer';
 
 const server = setUpTestServer();

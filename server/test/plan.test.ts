@@ -16,10 +16,10 @@ async function requestPlan(parent, plan) {
 }
 
 async function createSubscribedFamily() {
-  const household = await createFamily(server);
-  billing.setPlan(household.family.id, 'premium');
-  await requestPlan(household.parent, 'premium');
-  return household;
+  const fixture = await createFamily(server);
+  billing.setPlan(fixture.family.id, 'premium');
+  await requestPlan(fixture.parent, 'premium');
+  return fixture;
 }
 
 async function runHourlyCheck() {
@@ -175,8 +175,8 @@ describe('a Free family', () => {
 describe('a lapsed family', () => {
   /** Mia earns 100 coins in March, 10 on the day of the lapse, and 1 on each of two later days. */
   async function createLapsedFamily() {
-    const household = await createPremiumFamily(server);
-    const { family, parent, mia } = household;
+    const fixture = await createPremiumFamily(server);
+    const { family, parent, mia } = fixture;
     await earnCoins(parent, mia, 100);
     await earnOnDates(server, parent, [['2027-04-06', mia, 10]]);
     await setPlan(server, family, 'free');
@@ -184,7 +184,7 @@ describe('a lapsed family', () => {
       ['2027-04-07', mia, 1],
       ['2027-05-03', mia, 1],
     ]);
-    return household;
+    return fixture;
   }
 
   test.each([

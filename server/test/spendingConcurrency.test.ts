@@ -4,11 +4,10 @@ import { DAY_MS } from '@kaurimi/core/rules/duration';
 import { beforeEach, expect, test } from 'vitest';
 
 import { getViewer, updateMember } from '../../test/support/families';
-import { createHttpClient } from '../../test/support/httpClient';
+import { countOutcomes, createHttpClient } from '../../test/support/httpClient';
 import { setUpSecondInstance, setUpTestServer } from '../../test/support/testServer';
 import {
   buyMarketItem,
-  countOutcomes,
   createBill,
   createFundedFamily,
   createMarketItem,

@@ -44,3 +44,13 @@ export function createHttpClient(baseUrl, token = undefined) {
     delete: createShortcut('DELETE'),
   };
 }
+
+/** Awaits calls that are already in flight, and counts them by refusal code, or `ok` for a success. */
+export async function countOutcomes(calls) {
+  const counts = {};
+  for (const result of await Promise.allSettled(calls)) {
+    const outcome = result.status === 'fulfilled' ? 'ok' : result.reason.code;
+    counts[outcome] = (counts[outcome] ?? 0) + 1;
+  }
+  return counts;
+}

@@ -2,9 +2,10 @@ import { setPlanCommand } from '@kaurimi/server/features/plan/setPlanCommand';
 
 import { createFamily, earnCoins } from './families';
 
+/** Unlike the function of this name in community.ts, it has two children by default: `mia` and `leo`. */
 export async function createPremiumFamily(server, fields = {}) {
-  const household = await createFamily(server, { plan: 'premium', childNames: ['Mia', 'Leo'], ...fields });
-  return { ...household, mia: household.children[0], leo: household.children[1] };
+  const fixture = await createFamily(server, { plan: 'premium', childNames: ['Mia', 'Leo'], ...fields });
+  return { ...fixture, mia: fixture.children[0], leo: fixture.children[1] };
 }
 
 export function setPlan(server, family, plan) {

@@ -2,9 +2,9 @@ import { createFamily, giveCoins } from './families';
 
 /** A family whose children Mia (`child`) and Leo (`sibling`) each have 100 spendable coins. */
 export async function createFundedFamily(server, fields = {}) {
-  const household = await createFamily(server, { childNames: ['Mia', 'Leo'], ...fields });
-  for (const child of household.children) await giveCoins(household.parent, child, 100);
-  return { ...household, sibling: household.children[1] };
+  const fixture = await createFamily(server, { childNames: ['Mia', 'Leo'], ...fields });
+  for (const child of fixture.children) await giveCoins(fixture.parent, child, 100);
+  return { ...fixture, sibling: fixture.children[1] };
 }
 
 export function createMarketItem(parent, fields = {}) {
@@ -51,14 +51,4 @@ export function listLedgerRows(server, member, kind) {
 export async function listNotificationKeys(server, member) {
   const rows = await server.query('select message_key from notifications where member_id = $1', [member.id]);
   return rows.map((row) => row.message_key);
-}
-
-/** Awaits calls that are already in flight, and counts them by refusal code, or `ok` for a success. */
-export async function countOutcomes(calls) {
-  const counts = {};
-  for (const result of await Promise.allSettled(calls)) {
-    const outcome = result.status === 'fulfilled' ? 'ok' : result.reason.code;
-    counts[outcome] = (counts[outcome] ?? 0) + 1;
-  }
-  return counts;
 }

@@ -51,7 +51,7 @@ export const billSchema = z.object({
   startDate: z.string(),
   /** null for a bill that does not recur. */
   nextPeriodStart: z.string().nullable(),
-  /** The sum of all payments. For a holiday fund, this is the pot. */
+  /** The sum of all payments. */
   collectedCoins: z.number(),
   shares: z.array(billShareSchema),
 });

@@ -99,7 +99,7 @@ const recapSchema = rangeSchema.extend({
 export type Recap = z.infer<typeof recapSchema>;
 
 const settingsSchema = z.object({
-  /** null selects the view that suits the household. */
+  /** null lets `getDefaultView` select by the members' roles. */
   defaultView: viewSchema.nullable(),
   members: z.array(z.object({ memberId: idSchema, isOnBoard: z.boolean() })),
 });

@@ -20,9 +20,9 @@ export function getPlaceTarget(standings: readonly Standing[], standing: Standin
   if (standing.place === 1) return { type: 'leading', gap: 0 };
   const expectedCoins = standing.coins + standing.pendingCoins;
   if (expectedCoins === 0) return { type: 'firstCoins', gap: 0 };
-  const rival = standings.filter(({ coins }) => coins > standing.coins).at(-1);
-  if (rival?.place && rival.coins > expectedCoins) {
-    return { type: 'behind', gap: rival.coins - standing.coins, place: rival.place };
+  const nextStanding = standings.filter(({ coins }) => coins > standing.coins).at(-1);
+  if (nextStanding?.place && nextStanding.coins > expectedCoins) {
+    return { type: 'behind', gap: nextStanding.coins - standing.coins, place: nextStanding.place };
   }
   const place = standings.filter(({ coins }) => coins > expectedCoins).length + 1;
   return { type: 'awaitingApproval', gap: 0, place };

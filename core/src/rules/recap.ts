@@ -76,11 +76,11 @@ function listAwardScores(activity: WeekActivity): (Highlight & { score: number }
 export function assignHighlights<Activity extends WeekActivity>(
   activities: readonly Activity[],
 ): (Activity & { highlight: Highlight })[] {
-  const entrants = activities
+  const scoredActivities = activities
     .filter(hasActivity)
     .map((activity) => ({ activity, scores: listAwardScores(activity) }));
-  const allScores = entrants.flatMap(({ scores }) => scores);
-  return entrants.map(({ activity, scores }) => {
+  const allScores = scoredActivities.flatMap(({ scores }) => scores);
+  return scoredActivities.map(({ activity, scores }) => {
     const award = scores.find(
       ({ type, score }) =>
         score > 0 && !allScores.some((other) => other.type === type && other.score > score),

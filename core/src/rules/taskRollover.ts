@@ -56,7 +56,7 @@ export function rollOverTask(cachedTask: Task, context: RolloverContext): Task {
   const task = advanceOccurrence(cachedTask, context);
   const status = getCurrentStatus(task, context);
   const isPastDue = task.dueAt !== null && !isInFuture(task.dueAt, context.now);
-  // The server's verdict on the same occurrence stands even when the device's clock is behind.
+  // The server's `isOverdue` for the same occurrence is kept even when the device's clock is behind.
   const isOverdue = isActionableStatus(status) && (isPastDue || (task === cachedTask && task.isOverdue));
   return status === task.status && isOverdue === task.isOverdue ? task : { ...task, status, isOverdue };
 }

@@ -12,7 +12,7 @@ import { updateMember } from './updateMember';
  * Call before `parent` loses parent rights or leaves. Refuses unless another parent remains, passes ownership
  * to that parent, and turns off the automatic approvals that `parent` set.
  */
-export async function releaseParentDuties(context: MemberWriteContext, parent: MemberRow): Promise<void> {
+export async function prepareRightsRevocation(context: MemberWriteContext, parent: MemberRow): Promise<void> {
   const isOwner = isFamilyOwner(context.family, parent);
   // Compares users, not members: any parent can issue an invite code that signs in as the owner's member.
   if (isOwner && context.session.userId !== parent.userId) {
@@ -42,7 +42,7 @@ export async function setParentRights(
     // An unused code was issued without the PIN, and would now sign a device in with parent rights.
     await db.deleteFrom('invites').where('memberId', '=', member.id).execute();
   } else {
-    await releaseParentDuties(context, member);
+    await prepareRightsRevocation(context, member);
     await db
       .updateTable('sessions')
       .set({ pinUnlockedUntil: null })

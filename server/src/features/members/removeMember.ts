@@ -4,7 +4,7 @@ import { removeMemberFromBills } from '../bills/removeMemberFromBills';
 import { removeMemberFromGoals } from '../goals/removeMemberFromGoals';
 import { closeRequest } from '../requests/decisions';
 import { revokeAccess } from './memberSessions';
-import { releaseParentDuties } from './parentRights';
+import { prepareRightsRevocation } from './parentRights';
 import { replaceAvatar } from './profile';
 import { removeMemberFromTasks } from './removeMemberFromTasks';
 import { updateMember } from './updateMember';
@@ -22,7 +22,7 @@ async function cancelPendingRequests(context: MemberWriteContext, member: Member
 
 /** The row keeps its name and balances, so history still reads and the ledger still sums. */
 export async function removeMember(context: MemberWriteContext, member: MemberRow): Promise<void> {
-  if (member.hasParentRights) await releaseParentDuties(context, member);
+  if (member.hasParentRights) await prepareRightsRevocation(context, member);
   await cancelPendingRequests(context, member);
   await removeMemberFromGoals(context, member);
   await removeMemberFromTasks(context, member);
