@@ -43,7 +43,7 @@ async function queueTasksOffline(...titles) {
   backend.isReachable = false;
   const queue = await startQueue();
   for (const title of titles) await submitTask(queue, title);
-  await new Promise((resolve) => setTimeout(resolve));
+  await jest.advanceTimersByTimeAsync(0);
   backend.isReachable = true;
 }
 

@@ -31,4 +31,12 @@ jest.mock('expo-secure-store', () => {
 
 configure({ asyncUtilTimeout: 30_000 });
 
-beforeEach(() => AsyncStorage.clear());
+// Lists, tabs and React Query update state from timers. Fake timers advance only inside Testing Library's
+// waits, so none fires outside act().
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+
+beforeEach(async () => {
+  // The previous test's throttled cache write would otherwise reach this test's storage.
+  jest.clearAllTimers();
+  await AsyncStorage.clear();
+});
