@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 
 import { Column } from '@/components/layout/Column';
 import { AppText } from '@/components/ui/AppText';
+import { useVoiceOverAnnouncement } from '@/lib/useVoiceOverAnnouncement';
 
 export interface FieldFrameProps {
   label: string;
@@ -11,6 +12,7 @@ export interface FieldFrameProps {
 
 /** Puts a label above an input, and its error or hint below. */
 export function FieldFrame({ label, hint, error, children }: PropsWithChildren<FieldFrameProps>) {
+  useVoiceOverAnnouncement(error);
   return (
     <Column gap="xs">
       <AppText variant="captionStrong">{label}</AppText>

@@ -32,6 +32,8 @@ export function FixedFrame({ footer, children, ...headerProps }: FrameProps) {
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
+      // The keyboard covers the home indicator, so the padding for it may go behind the keyboard.
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.frame, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <ScreenHeader {...headerProps} onBack={isTabScreen || isFirstRoute ? undefined : navigation.goBack} />

@@ -6,6 +6,7 @@ import { Row } from '@/components/layout/Row';
 import { corner, space } from '@/design/metrics';
 import type { Tone } from '@/design/palette';
 import { usePalette } from '@/design/theme';
+import { useVoiceOverAnnouncement } from '@/lib/useVoiceOverAnnouncement';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -31,6 +32,7 @@ interface NoticeProps {
 /** An inline tinted banner. */
 export function Notice({ message, title, tone = 'accent', icon = TONE_ICONS[tone], children }: NoticeProps) {
   const palette = usePalette();
+  useVoiceOverAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

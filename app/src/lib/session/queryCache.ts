@@ -2,12 +2,14 @@ import { homeEndpoints } from '@kaurimi/core/api/home';
 import { DAY_MS } from '@kaurimi/core/rules/duration';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type Query, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, type Query, QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 export const HOME_QUERY_KEY = [homeEndpoints.get.path, {}];
 const STORED_QUERY_MAX_AGE_MS = 14 * DAY_MS;
+// Android cannot read an AsyncStorage value above 2 MB, and the whole cache is one value.
+const MAX_STORED_PAGE_COUNT = 4;
 // Short, because a mutation's variables can hold a PIN.
 const MUTATION_RETENTION_MS = 250;
 
@@ -15,6 +17,18 @@ const MUTATION_RETENTION_MS = 250;
 function shouldDehydrateQuery({ state, queryKey }: Query): boolean {
   const isRecent = Date.now() - state.dataUpdatedAt < STORED_QUERY_MAX_AGE_MS;
   return state.data !== undefined && (isRecent || queryKey[0] === HOME_QUERY_KEY[0]);
+}
+
+function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function limitStoredPages(data: unknown): unknown {
+  if (!isPagedData(data)) return data;
+  return {
+    pages: data.pages.slice(0, MAX_STORED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_STORED_PAGE_COUNT),
+  };
 }
 
 export function createQueryClient(): QueryClient {
@@ -39,7 +53,7 @@ export function createQueryCache(ownerId: string) {
     queryClient,
     maxAge: Infinity,
     buster: Constants.expoConfig?.version,
-    dehydrateOptions: { shouldDehydrateQuery },
+    dehydrateOptions: { shouldDehydrateQuery, serializeData: limitStoredPages },
     persister: createAsyncStoragePersister({
       key: storageKey,
       storage: {

@@ -40,7 +40,7 @@ export function RewardCelebration({ rewards, onDismiss }: RewardCelebrationProps
   const onlyReward = rewards.length === 1 ? rewards[0] : undefined;
   return (
     <Card tone="warning" style={styles.card}>
-      <ScrollView tabIndex={0} nestedScrollEnabled style={{ maxHeight }}>
+      <ScrollView tabIndex={0} nestedScrollEnabled style={[styles.scrollView, { maxHeight }]}>
         <Column role="region" aria-label={t('today.celebration.label')} aria-live="polite" gap="sm">
           <CardHeading
             title={t('today.celebration.title', { count: split.spendable + split.savings })}
@@ -69,4 +69,8 @@ export function RewardCelebration({ rewards, onDismiss }: RewardCelebrationProps
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: space.md } });
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  // With ScrollView's default of 1, Yoga stretches it to maxHeight however short its content is.
+  scrollView: { flexGrow: 0 },
+});
