@@ -6,7 +6,7 @@ import {
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { createContext, type PropsWithChildren, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardHeading } from '@/components/ui/CardHeading';
@@ -14,6 +14,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { corner, durationMs, space } from '@/design/metrics';
 import { createStyleHook } from '@/design/theme';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useAndroidBackButton } from '@/lib/useAndroidBackButton';
+import { IsPortalOwnerMountedContext, useIsMounted } from '@/lib/useIsMounted';
 
 import { contentStyles } from './contentStyles';
 
@@ -48,6 +50,15 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, useStyles().background]} />;
 }
 
+/** VoiceOver skips only the siblings of a modal view, and this view is a sibling of the navigator. */
+function VoiceOverModal({ children }: PropsWithChildren) {
+  return (
+    <View aria-modal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
 function SheetHandle() {
   return <View style={useStyles().handle} />;
 }
@@ -66,15 +77,14 @@ export function Sheet({
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
-  const isMounted = useRef(false);
+  const isMounted = useIsMounted();
 
   useEffect(() => {
-    isMounted.current = true;
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
-    return () => {
-      isMounted.current = false;
-    };
+    modal?.present();
+    // Otherwise the library leaves a sheet on screen that was unmounted before its first layout.
+    return () => modal?.dismiss();
   }, []);
 
   useAndroidBackButton(onClose);
@@ -83,12 +93,13 @@ export function Sheet({
     <BottomSheetModal
       ref={modalRef}
       // The library also reports a dismissal after an unmount, which must not close a newer sheet.
-      onDismiss={() => isMounted.current && onClose()}
+      onDismiss={() => isMounted() && onClose()}
       stackBehavior="push"
       enableContentPanningGesture={!hasVerticalGestures}
       topInset={insets.top + space.xxl}
       animationConfigs={ANIMATION_CONFIG}
       keyboardBlurBehavior="restore"
+      containerComponent={Platform.OS === 'ios' ? VoiceOverModal : undefined}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -109,22 +120,13 @@ export function Sheet({
             description={description}
             trailing={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
           />
-          <InsideSheetContext value>{children}</InsideSheetContext>
+          <IsPortalOwnerMountedContext value={isMounted}>
+            <InsideSheetContext value>{children}</InsideSheetContext>
+          </IsPortalOwnerMountedContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
-}
-
-function useAndroidBackButton(onPress: () => void): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onPress]);
 }
 
 const useStyles = createStyleHook((palette) => ({

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext, useRef } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { DISABLED_OPACITY, PRESSED_OPACITY, touchTarget } from '@/design/metrics';
+import { IsPortalOwnerMountedContext } from '@/lib/useIsMounted';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** The accessible name. */
@@ -19,7 +20,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
   children?: ReactNode;
 }
 
-/** The base of every control: a role, a label, a 48-point target and pressed feedback. */
+/** The base of every control: a role, a label, a 48-point target and pressed feedback. Inert in a closing sheet. */
 export function Touchable({
   label,
   onPress,
@@ -28,13 +29,24 @@ export function Touchable({
   disabled,
   ...pressableProps
 }: TouchableProps) {
+  const isPortalOwnerMounted = useContext(IsPortalOwnerMountedContext);
+  const isAwaitingRender = useRef(false);
+
+  // A busy JavaScript thread receives both taps of a double tap in one task, before React renders the first.
+  function handlePress(): void {
+    if (isAwaitingRender.current || !isPortalOwnerMounted()) return;
+    isAwaitingRender.current = true;
+    void Promise.resolve().then(() => (isAwaitingRender.current = false));
+    onPress();
+  }
+
   return (
     <Pressable
       {...pressableProps}
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

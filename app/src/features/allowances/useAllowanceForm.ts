@@ -1,13 +1,13 @@
 import { type Allowance, allowanceEndpoints, type AllowanceTerms } from '@kaurimi/core/api/allowances';
 import { coinsSchema } from '@kaurimi/core/api/fields';
 import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
-import { useMutation } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useServerCall } from '@/features/auth/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const formSchema = allowanceEndpoints.save.body.extend({ amount: createIntegerInputSchema(coinsSchema) });
@@ -23,14 +23,15 @@ export function useAllowanceForm(memberId: string, allowance: Allowance | undefi
     startDate: allowance?.startDate ?? today,
     paused: allowance?.paused ?? false,
   });
-  const update = useMutation({
+  const update = useGuardedMutation({
     mutationFn: (body: AllowanceTerms) =>
       callServer(allowanceEndpoints.save, { params: { id: memberId }, body }),
+    onSuccess: navigation.goBack,
   });
   return {
     form,
     update,
-    submitForm: form.handleSubmit((terms) => update.mutate(terms, { onSuccess: () => navigation.goBack() })),
+    submitForm: form.handleSubmit((terms) => update.mutate(terms)),
     /** undefined while a field is invalid. */
     terms: formSchema.safeParse(useWatch({ control: form.control })).data,
   };

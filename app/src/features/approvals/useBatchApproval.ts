@@ -1,11 +1,11 @@
 import { type ApprovalRequest, requestEndpoints } from '@kaurimi/core/api/requests';
-import { useMutation } from '@tanstack/react-query';
 
 import { playSuccessHaptic } from '@/lib/haptics';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useActionQueue, useSubmitAction } from '@/lib/queue/useActionQueue';
 import { useIsServerReachable } from '@/lib/session/accountScope';
 import { useProfiles } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 import { getRequestTitle } from './requestText';
 import { hasUnsyncedDecision } from './unsyncedStatus';
@@ -19,6 +19,7 @@ export interface BatchResult {
 export function useBatchApproval() {
   const { t } = useLocale();
   const queue = useActionQueue();
+  const submitAction = useSubmitAction();
   const profiles = useProfiles();
   const isReachable = useIsServerReachable();
 
@@ -27,20 +28,27 @@ export function useBatchApproval() {
     return { title: getRequestTitle(request, t), name };
   }
 
-  /** The queue discards the reply of an action that syncs later, but it keeps each action's own refusal. */
+  function getLabel(request: ApprovalRequest): string {
+    return t('approvals.actions.approveRequest', getSubject(request));
+  }
+
+  /** Offline, each approval is listed by name among the actions that are pending sync. */
   function enqueueSeparately(requests: ApprovalRequest[]): null {
     for (const request of requests) {
-      const label = t('approvals.actions.approveRequest', getSubject(request));
+      const label = getLabel(request);
       queue.enqueue(requestEndpoints.approve, { params: { id: request.id }, body: {} }, { label });
     }
     return null;
   }
 
   async function submitBatch(requests: ApprovalRequest[]): Promise<BatchResult | null> {
-    const response = await queue.submit(
+    const response = await submitAction(
       requestEndpoints.approveBatch,
       { body: { ids: requests.map(({ id }) => id) } },
-      { label: t('approvals.batch.confirm', { count: requests.length }) },
+      {
+        label: t('approvals.batch.confirm', { count: requests.length }),
+        itemLabels: Object.fromEntries(requests.map((request) => [request.id, getLabel(request)])),
+      },
     );
     if (response === null) return null;
     const refusals = requests.flatMap((request) => {
@@ -50,7 +58,7 @@ export function useBatchApproval() {
     return { approvedCount: response.approved.length, refusals };
   }
 
-  return useMutation({
+  return useGuardedMutation({
     async mutationFn(requests: ApprovalRequest[]) {
       const { actions } = queue.store.getState();
       const undecidedRequests = requests.filter(({ id }) => !hasUnsyncedDecision(actions, id));
@@ -58,5 +66,6 @@ export function useBatchApproval() {
       playSuccessHaptic();
       return isReachable ? submitBatch(undecidedRequests) : enqueueSeparately(undecidedRequests);
     },
+    isRepeatable: true,
   });
 }

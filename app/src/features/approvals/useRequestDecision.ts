@@ -1,11 +1,11 @@
 import { type ApprovalOptions, type ApprovalRequest, requestEndpoints } from '@kaurimi/core/api/requests';
-import { useMutation } from '@tanstack/react-query';
 
 import { useServerCall } from '@/features/auth/useServerCall';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useAccountScope } from '@/lib/session/accountScope';
 import { useProfile } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 import { getRequestTitle } from './requestText';
 import { getUnsyncedStatus, hasUnsyncedDecision } from './unsyncedStatus';
@@ -23,9 +23,10 @@ export function useRequestDecision(request: ApprovalRequest, onDecided: RetainRe
     undo: t('approvals.actions.undoRequest', subject),
   };
 
-  const pinApproval = useMutation({
-    mutationFn: (body: ApprovalOptions) => callServer(requestEndpoints.approve, { params, body }),
-    onSuccess(approvedRequest) {
+  const pinApproval = useGuardedMutation({
+    async mutationFn(body: ApprovalOptions) {
+      const approvedRequest = await callServer(requestEndpoints.approve, { params, body });
+      // Not in `onSuccess`: the refetch may already have unmounted the request's row.
       playSuccessHaptic();
       onDecided(approvedRequest, null);
     },

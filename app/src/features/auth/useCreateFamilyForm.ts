@@ -2,12 +2,12 @@ import { coinRateSchema, familyEndpoints } from '@kaurimi/core/api/family';
 import { createDecimalInputSchema } from '@kaurimi/core/api/typedFields';
 import type { Language } from '@kaurimi/core/i18n/languages';
 import { isValidTimeZone } from '@kaurimi/core/rules/timeZone';
-import { useMutation } from '@tanstack/react-query';
 import { getCalendars, getLocales } from 'expo-localization';
 import type { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 import { useServerCall } from './useServerCall';
 
@@ -35,7 +35,7 @@ export function useCreateFamilyForm() {
     coinRate: DEFAULT_COIN_RATE,
     pin: '',
   });
-  const creation = useMutation({
+  const creation = useGuardedMutation({
     mutationFn: (values: z.output<ReturnType<typeof createFormSchema>>) =>
       callServer(familyEndpoints.create, { body: { ...values, language, timeZone: getDeviceTimeZone() } }),
   });

@@ -2,9 +2,9 @@ import { type Bill, billEndpoints } from '@kaurimi/core/api/bills';
 import { randomUUID } from 'expo-crypto';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { useGuardedMutation } from '@/features/spending/useGuardedMutation';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useActionQueue, useSubmitAction } from '@/lib/queue/useActionQueue';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { type BillFormInput, type BillFormOutput, billFormSchema } from './billFormSchema';
@@ -19,6 +19,7 @@ export function useBillForm(bill: Bill | undefined) {
   const { t } = useLocale();
   const navigation = useAppNavigation();
   const queue = useActionQueue();
+  const submitAction = useSubmitAction();
   const form = useSchemaForm(
     billFormSchema,
     bill
@@ -28,8 +29,8 @@ export function useBillForm(bill: Bill | undefined) {
 
   function saveBill({ kind, recurrence, ...terms }: BillFormOutput) {
     const options = { label: t('bills.form.saveAction', { title: terms.title }) };
-    if (bill) return queue.submit(billEndpoints.update, { params: { id: bill.id }, body: terms }, options);
-    return queue.submit(
+    if (bill) return submitAction(billEndpoints.update, { params: { id: bill.id }, body: terms }, options);
+    return submitAction(
       billEndpoints.create,
       { body: { ...terms, kind, recurrence, id: randomUUID() } },
       options,

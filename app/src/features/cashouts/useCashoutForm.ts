@@ -7,21 +7,21 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { useGuardedMutation } from '@/features/spending/useGuardedMutation';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useSubmitAction } from '@/lib/queue/useActionQueue';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 const formSchema = z.object({ coins: createIntegerInputSchema(coinsSchema) });
 
 export function useCashoutForm(memberId: string) {
   const { t } = useLocale();
-  const queue = useActionQueue();
+  const submitAction = useSubmitAction();
   const form = useSchemaForm(formSchema, { coins: '' });
   const coinsText = useWatch({ control: form.control, name: 'coins' });
   const submission = useGuardedMutation({
     isRepeatable: true,
     mutationFn: (coins: number) =>
-      queue.submit(
+      submitAction(
         cashoutEndpoints.create,
         { body: { coins, memberId, requestId: randomUUID() } },
         { label: t('cashouts.form.action', { count: coins }) },

@@ -3,15 +3,14 @@ import { dateSchema, rewardSchema, titleSchema } from '@kaurimi/core/api/fields'
 import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
 import { createIssueMessage } from '@kaurimi/core/i18n/describeIssue';
 import { addDays, type CalendarDate } from '@kaurimi/core/rules/calendar';
-import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useSubmitAction } from '@/lib/queue/useActionQueue';
 import { useOverview } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const DEFAULT_DURATION_DAYS = 7;
@@ -31,26 +30,23 @@ function createFormSchema(today: CalendarDate) {
 export function useChallengeForm() {
   const { t } = useLocale();
   const { today } = useOverview();
-  const queue = useActionQueue();
+  const submitAction = useSubmitAction();
   const navigation = useAppNavigation();
-  // One id for the life of the form, so that a double tap cannot create two challenges.
-  const [id] = useState(randomUUID);
   const form = useSchemaForm(createFormSchema(today), {
     title: '',
     targetCount: '',
     reward: '',
     endDate: addDays(today, DEFAULT_DURATION_DAYS),
   });
-  const creation = useMutation({
+  const creation = useGuardedMutation({
     mutationFn: (challenge: NewChallenge) =>
-      queue.submit(
+      submitAction(
         challengeEndpoints.create,
-        { body: { ...challenge, id } },
+        { body: { ...challenge, id: randomUUID() } },
         { label: t('challenges.form.queueLabel', { title: challenge.title }) },
       ),
+    onSuccess: navigation.goBack,
   });
-  const submitForm = form.handleSubmit((challenge) =>
-    creation.mutate(challenge, { onSuccess: () => navigation.goBack() }),
-  );
+  const submitForm = form.handleSubmit((challenge) => creation.mutate(challenge));
   return { form, creation, submitForm, today };
 }

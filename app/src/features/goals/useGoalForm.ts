@@ -2,15 +2,15 @@ import { DEFAULT_GOAL_ICON, type Goal, goalEndpoints } from '@kaurimi/core/api/g
 import { findGoalPart } from '@kaurimi/core/rules/goals';
 import { convertCoinsToMoney } from '@kaurimi/core/rules/money';
 import { StackActions } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useSubmitAction } from '@/lib/queue/useActionQueue';
 import { useFamily } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import {
@@ -27,7 +27,7 @@ export function useGoalForm(goal: Goal | undefined, ownerId: string) {
   const { t, language } = useLocale();
   const { coinRateScaled } = useFamily();
   const navigation = useAppNavigation();
-  const queue = useActionQueue();
+  const submitAction = useSubmitAction();
   const photo = useGoalPhoto();
   const [goalId] = useState(() => goal?.id ?? randomUUID());
   const [targetUnit, setTargetUnit] = useState<TargetUnit>('coins');
@@ -69,11 +69,11 @@ export function useGoalForm(goal: Goal | undefined, ownerId: string) {
     const options = { label: t('goals.queued.save', { title }), photo: photo.newPhoto };
     photo.releasePhoto();
     return goal
-      ? queue.submit(goalEndpoints.update, { params: { id: goalId }, body: fields }, options)
-      : queue.submit(goalEndpoints.create, { body: { ...fields, id: goalId, memberId, isStarred } }, options);
+      ? submitAction(goalEndpoints.update, { params: { id: goalId }, body: fields }, options)
+      : submitAction(goalEndpoints.create, { body: { ...fields, id: goalId, memberId, isStarred } }, options);
   }
 
-  const saving = useMutation({
+  const saving = useGuardedMutation({
     mutationFn: submitGoal,
     onSuccess: () =>
       goal ? navigation.goBack() : navigation.dispatch(StackActions.replace('Goal', { goalId })),

@@ -1,10 +1,10 @@
 import { leaderboardEndpoints, type LeaderboardSettings } from '@kaurimi/core/api/leaderboard';
 import { listAvailableViews } from '@kaurimi/core/rules/leaderboardViews';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useServerCall } from '@/features/auth/useServerCall';
 import { useProfiles } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 /** Holds and sends only what the parent changed, so that other members keep following the default rule. */
@@ -15,7 +15,7 @@ export function useBoardSettingsForm(settings: LeaderboardSettings) {
   const [viewChange, setDefaultView] = useState<LeaderboardSettings['defaultView']>();
   const [memberChanges, setMemberChanges] = useState<LeaderboardSettings['members']>([]);
 
-  const mutation = useMutation({
+  const mutation = useGuardedMutation({
     mutationFn: () =>
       callServer(leaderboardEndpoints.updateSettings, {
         body: { defaultView: viewChange, members: memberChanges },

@@ -11,9 +11,9 @@ import { randomUUID } from 'expo-crypto';
 import type { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { useGuardedMutation } from '@/features/spending/useGuardedMutation';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useActionQueue, useSubmitAction } from '@/lib/queue/useActionQueue';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const formSchema = marketItemFieldsSchema.extend({
@@ -26,6 +26,7 @@ export function useMarketItemForm(item: MarketItem | undefined) {
   const { t } = useLocale();
   const navigation = useAppNavigation();
   const queue = useActionQueue();
+  const submitAction = useSubmitAction();
   const form = useSchemaForm(formSchema, {
     name: item?.name ?? '',
     icon: item?.icon ?? DEFAULT_MARKET_ICON,
@@ -37,10 +38,10 @@ export function useMarketItemForm(item: MarketItem | undefined) {
   function saveItem(values: z.output<typeof formSchema>) {
     const options = { label: t('market.form.saveAction', { name: values.name }) };
     if (!item)
-      return queue.submit(marketEndpoints.create, { body: { ...values, id: randomUUID() } }, options);
+      return submitAction(marketEndpoints.create, { body: { ...values, id: randomUUID() } }, options);
     // Sending an unedited stock would put back units that were bought while the form was open.
     const body = { ...values, stock: dirtyFields.stock ? values.stock : undefined };
-    return queue.submit(marketEndpoints.update, { params: { id: item.id }, body }, options);
+    return submitAction(marketEndpoints.update, { params: { id: item.id }, body }, options);
   }
 
   async function deleteItem({ id, name }: MarketItem) {

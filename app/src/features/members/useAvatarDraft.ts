@@ -1,21 +1,22 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { deletePhotoFile } from '@/lib/photos/photoFiles';
 import { pickLibraryPhoto } from '@/lib/photos/preparePhoto';
 import type { LocalPhoto } from '@/lib/photos/types';
 import { useAccountScope } from '@/lib/session/accountScope';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 /** A form's unsaved avatar. `savedUrl` is the member's current avatar on the server. */
 export function useAvatarDraft(savedUrl: string | null) {
   const { api } = useAccountScope();
   const [pickedPhoto, setPickedPhoto] = useState<LocalPhoto | null>(null);
   const [isSavedPhotoRemoved, setIsSavedPhotoRemoved] = useState(false);
-  const picker = useMutation({
+  const picker = useGuardedMutation({
     mutationFn: () => pickLibraryPhoto({ isSquare: true }),
     onSuccess(photo) {
       if (photo) setPickedPhoto(photo);
     },
+    isRepeatable: true,
   });
 
   useEffect(() => {

@@ -1,12 +1,12 @@
 import { type Member, memberEndpoints, memberRefusals } from '@kaurimi/core/api/members';
 import { createIssueMessage } from '@kaurimi/core/i18n/describeIssue';
-import { useMutation } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useServerCall } from '@/features/auth/useServerCall';
 import { hasErrorCode } from '@/lib/api/errors';
 import { useOverview } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useAvatarDraft } from './useAvatarDraft';
@@ -28,12 +28,12 @@ export function useAddMemberForm(onAdded: (member: Member) => void) {
   const navigation = useAppNavigation();
   const form = useProfileForm({ name: '', role: 'child', birthday: null });
   const avatar = useAvatarDraft(null);
-  const creation = useMutation({
+  const creation = useGuardedMutation({
     async mutationFn(values: ProfileValues) {
       const avatarPhotoId = await avatar.uploadPhoto();
       return callServer(memberEndpoints.create, { body: { ...values, avatarPhotoId } });
     },
-    onSuccess: (member) => onAdded(member),
+    onSuccess: onAdded,
     onError(error) {
       if (hasErrorCode(error, 'plan_limit')) navigation.navigate('Upgrade', { reason: 'memberLimit' });
     },
@@ -46,7 +46,7 @@ export function useEditMemberForm(member: Member) {
   const navigation = useAppNavigation();
   const form = useProfileForm({ name: member.name, role: member.role, birthday: member.birthday });
   const avatar = useAvatarDraft(member.avatarUrl);
-  const update = useMutation({
+  const update = useGuardedMutation({
     async mutationFn({ name, birthday }: ProfileValues) {
       const avatarPhotoId = await avatar.uploadPhoto();
       await callServer(memberEndpoints.update, {
@@ -54,7 +54,8 @@ export function useEditMemberForm(member: Member) {
         body: { name, birthday, avatarPhotoId },
       });
     },
+    onSuccess: navigation.goBack,
   });
-  const submitForm = form.handleSubmit((values) => update.mutate(values, { onSuccess: navigation.goBack }));
+  const submitForm = form.handleSubmit((values) => update.mutate(values));
   return { form, avatar, update, submitForm };
 }

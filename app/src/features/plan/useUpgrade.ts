@@ -1,10 +1,10 @@
 import type { Plan } from '@kaurimi/core/api/family';
 import { planEndpoints } from '@kaurimi/core/api/plan';
-import { useMutation } from '@tanstack/react-query';
 
 import { requestPinUnlock } from '@/features/auth/pinPromptStore';
 import { useServerCall } from '@/features/auth/useServerCall';
 import { useFamily } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import type { BillingService } from '@/services/types';
 
 type UpgradeMethod = 'purchase' | 'restore';
@@ -24,7 +24,7 @@ async function requestStorePlan(
 export function useUpgrade(billing: BillingService) {
   const family = useFamily();
   const callServer = useServerCall();
-  return useMutation({
+  return useGuardedMutation({
     async mutationFn(method: UpgradeMethod): Promise<UpgradeOutcome> {
       // Before the store charges anything, this proves that a parent is present and the server is reachable.
       await requestPinUnlock();
@@ -34,5 +34,6 @@ export function useUpgrade(billing: BillingService) {
       await callServer(planEndpoints.set, { body: { plan: 'premium' } });
       return 'upgraded';
     },
+    isRepeatable: true,
   });
 }

@@ -3,18 +3,16 @@ import type { Member } from '@kaurimi/core/api/members';
 import { savingsEndpoints } from '@kaurimi/core/api/savings';
 import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
 import { createIssueMessage } from '@kaurimi/core/i18n/describeIssue';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useSubmitAction } from '@/lib/queue/useActionQueue';
 import { useViewer } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 import { type MoveDirection, useUnsyncedMoveTotals } from './useUnsyncedMoveTotals';
-
-const MUTATION_KEY = ['savingsMove'];
 
 type Balances = Pick<Member, 'spendable' | 'savings'>;
 
@@ -32,19 +30,18 @@ function createFormSchema(availableCoins: number) {
 
 export function useSavingsMoveForm(direction: MoveDirection, onSuccess: () => void) {
   const { t } = useLocale();
-  const queue = useActionQueue();
-  const queryClient = useQueryClient();
+  const submitAction = useSubmitAction();
   const viewer = useViewer();
   const unsyncedTotals = useUnsyncedMoveTotals();
 
-  const move = useMutation({
-    mutationKey: MUTATION_KEY,
+  const move = useGuardedMutation({
     mutationFn: ({ coins }: { coins: number; balances: Balances }) =>
-      queue.submit(
+      submitAction(
         savingsEndpoints[direction],
         { body: { coins } },
         { label: t(`savings.${direction}.summary`, { count: coins }) },
       ),
+    onSuccess,
   });
   // A submitted move is itself queued. Keeping its starting balances stops the preview from counting it twice.
   const balances = move.isPending
@@ -56,11 +53,7 @@ export function useSavingsMoveForm(direction: MoveDirection, onSuccess: () => vo
   const form = useSchemaForm(schema, { coins: '' });
   const typedCoins = schema.safeParse(useWatch({ control: form.control })).data?.coins ?? 0;
 
-  const submitForm = form.handleSubmit(({ coins }) => {
-    // The second press of a double tap can arrive before the button renders as disabled.
-    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0) return;
-    move.mutate({ coins, balances }, { onSuccess });
-  });
+  const submitForm = form.handleSubmit(({ coins }) => move.mutate({ coins, balances }));
 
   return {
     form,

@@ -7,13 +7,13 @@ import {
 } from '@kaurimi/core/api/members';
 import { createDecimalInputSchema, createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
 import type { Language } from '@kaurimi/core/i18n/languages';
-import { useMutation } from '@tanstack/react-query';
 import { useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useServerCall } from '@/features/auth/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 function createFormSchema(language: Language) {
@@ -43,19 +43,20 @@ export function useSavingsSettingsForm(member: Member) {
   const { isDirty, dirtyFields } = formState;
   const [savePercentText, rateText] = useWatch({ control, name: ['savePercent', 'interestRatePct'] });
 
-  const update = useMutation({
+  const update = useGuardedMutation({
     mutationFn(settings: SavingsSettings) {
       // Sending only the edited fields keeps what another parent changed while this form was open.
       const body = Object.fromEntries(Object.entries(settings).filter(([name]) => name in dirtyFields));
       return callServer(memberEndpoints.update, { params: { id: member.id }, body });
     },
+    onSuccess: navigation.goBack,
   });
 
   return {
     control,
     isDirty,
     update,
-    submitForm: handleSubmit((settings) => update.mutate(settings, { onSuccess: () => navigation.goBack() })),
+    submitForm: handleSubmit((settings) => update.mutate(settings)),
     interestPeriod: useController({ control, name: 'interestPeriod' }).field,
     interestOnGoals: useController({ control, name: 'interestOnGoals' }).field,
     savingsLocked: useController({ control, name: 'savingsLocked' }).field,

@@ -1,8 +1,8 @@
 import type { deletionEndpoints } from '@kaurimi/core/api/deletion';
-import { useMutation } from '@tanstack/react-query';
 
 import { useServerCall } from '@/features/auth/useServerCall';
 import { useAccountScope } from '@/lib/session/accountScope';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 export type DeletionEndpoint = (typeof deletionEndpoints)[keyof typeof deletionEndpoints];
 
@@ -10,7 +10,7 @@ export type DeletionEndpoint = (typeof deletionEndpoints)[keyof typeof deletionE
 export function useDeletion(endpoint: DeletionEndpoint) {
   const callServer = useServerCall();
   const { queue, closeSession } = useAccountScope();
-  return useMutation({
+  return useGuardedMutation({
     async mutationFn() {
       await callServer(endpoint, {});
       await Promise.all(queue.store.getState().actions.map((action) => queue.discard(action)));

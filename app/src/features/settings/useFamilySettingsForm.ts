@@ -11,11 +11,11 @@ import { useFamilyUpdate } from './useFamilyUpdate';
 export function useFamilySettingsForm() {
   const { language, formatNumber } = useLocale();
   const { name, currencyCode, coinRate, streakBasis } = useFamily();
-  const { update, saveChanges } = useFamilyUpdate();
+  const update = useFamilyUpdate();
   const schema = settingsEndpoints.updateFamily.body
     .required()
     .omit({ timeZone: true })
     .extend({ coinRate: createDecimalInputSchema(coinRateSchema, language) });
   const form = useSchemaForm(schema, { name, currencyCode, coinRate: formatNumber(coinRate), streakBasis });
-  return { form, update, submitForm: form.handleSubmit((values) => saveChanges(values)) };
+  return { form, update, submitForm: form.handleSubmit((values) => update.mutate(values)) };
 }

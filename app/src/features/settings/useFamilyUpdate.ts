@@ -1,21 +1,18 @@
 import type { EndpointInput } from '@kaurimi/core/api/endpoint';
 import { settingsEndpoints } from '@kaurimi/core/api/settings';
-import { useMutation } from '@tanstack/react-query';
 
 import { useServerCall } from '@/features/auth/useServerCall';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 type FamilyChanges = EndpointInput<typeof settingsEndpoints.updateFamily>['body'];
 
-/** `saveChanges` prompts for the PIN, saves, and closes the screen. */
+/** Prompts for the PIN, saves, and closes the screen. */
 export function useFamilyUpdate() {
   const callServer = useServerCall();
   const navigation = useAppNavigation();
-  const update = useMutation({
+  return useGuardedMutation({
     mutationFn: (body: FamilyChanges) => callServer(settingsEndpoints.updateFamily, { body }),
+    onSuccess: navigation.goBack,
   });
-  return {
-    update,
-    saveChanges: (changes: FamilyChanges) => update.mutate(changes, { onSuccess: navigation.goBack }),
-  };
 }

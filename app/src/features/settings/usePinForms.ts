@@ -1,10 +1,10 @@
 import { settingsEndpoints } from '@kaurimi/core/api/settings';
 import { createIssueMessage } from '@kaurimi/core/i18n/describeIssue';
-import { useMutation } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useServerCall } from '@/features/auth/useServerCall';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 const { changePin, resetPin, sendPinResetCode } = settingsEndpoints;
 const PIN_MISMATCH_ISSUE = { ...createIssueMessage('settings.pin.mismatch'), path: ['repeatedPin'] };
@@ -23,7 +23,7 @@ const resetFormSchema = resetPin.body
 export function useChangePinForm() {
   const callServer = useServerCall();
   const form = useSchemaForm(changeFormSchema, { currentPin: '', newPin: '', repeatedPin: '' });
-  const pinChange = useMutation({
+  const pinChange = useGuardedMutation({
     mutationFn: (body: z.infer<typeof changePin.body>) => callServer(changePin, { body }),
   });
   const submitForm = form.handleSubmit(({ currentPin, newPin }) => pinChange.mutate({ currentPin, newPin }));
@@ -33,7 +33,7 @@ export function useChangePinForm() {
 export function useResetPinForm() {
   const callServer = useServerCall();
   const form = useSchemaForm(resetFormSchema, { code: '', newPin: '', repeatedPin: '' });
-  const pinReset = useMutation({
+  const pinReset = useGuardedMutation({
     mutationFn: (body: z.infer<typeof resetPin.body>) => callServer(resetPin, { body }),
   });
   const submitForm = form.handleSubmit(({ code, newPin }) => pinReset.mutate({ code, newPin }));
@@ -42,5 +42,5 @@ export function useResetPinForm() {
 
 export function useSendResetCode() {
   const callServer = useServerCall();
-  return useMutation({ mutationFn: () => callServer(sendPinResetCode, {}) });
+  return useGuardedMutation({ mutationFn: () => callServer(sendPinResetCode, {}), isRepeatable: true });
 }

@@ -8,12 +8,12 @@ import {
   type StarterTask,
   type StarterTaskKey,
 } from '@kaurimi/core/rules/starterTasks';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useSubmitAction } from '@/lib/queue/useActionQueue';
 import { useOverview } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 import { toggleItem } from './toggleItem';
 import { useUnsyncedNewTasks } from './useUnsyncedNewTasks';
@@ -31,9 +31,9 @@ function listPreselectedKeys(ageGroup: AgeGroup): StarterTaskKey[] {
     .map(({ key }) => key);
 }
 
-export function useStarterTasks(member: MemberProfile) {
+export function useStarterTasks(member: MemberProfile, onAdded: () => void) {
   const { t } = useLocale();
-  const queue = useActionQueue();
+  const submitAction = useSubmitAction();
   const { tasks, today } = useOverview();
   const existingTasks = [...tasks, ...useUnsyncedNewTasks()];
   const [ageGroup, setAgeGroup] = useState(getAgeGroup(member.birthday, today));
@@ -46,7 +46,7 @@ export function useStarterTasks(member: MemberProfile) {
     return { ...starterTask, title, isAdded, isSelected: !isAdded && selectedKeys.includes(starterTask.key) };
   });
 
-  const creation = useMutation({
+  const creation = useGuardedMutation({
     mutationFn(selectedOptions: StarterOption[]) {
       const newTasks = selectedOptions.map(({ title, icon, reward, recurrence, weekdays }) => ({
         title,
@@ -57,8 +57,9 @@ export function useStarterTasks(member: MemberProfile) {
         assigneeId: member.id,
       }));
       const label = t('taskEditor.queued.starterTasks', { name: member.name });
-      return queue.submit(taskEndpoints.createBatch, { body: { tasks: newTasks } }, { label });
+      return submitAction(taskEndpoints.createBatch, { body: { tasks: newTasks } }, { label });
     },
+    onSuccess: onAdded,
   });
 
   return {

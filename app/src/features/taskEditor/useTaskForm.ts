@@ -1,11 +1,11 @@
 import { type Task, taskEndpoints } from '@kaurimi/core/api/tasks';
-import { useMutation } from '@tanstack/react-query';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useCurrentTasks } from '@/features/tasks/useCurrentTasks';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useSubmitAction } from '@/lib/queue/useActionQueue';
 import { useFamily, useProfiles } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { type TaskFormOutput, taskFormSchema } from './taskFormSchema';
@@ -14,7 +14,7 @@ import { buildNewTaskValues, convertTaskToValues, convertValuesToTask } from './
 /** Creates a task when `task` is undefined, and otherwise edits or deletes it. */
 export function useTaskForm(task: Task | undefined) {
   const { t } = useLocale();
-  const queue = useActionQueue();
+  const submitAction = useSubmitAction();
   const navigation = useAppNavigation();
   const profiles = useProfiles();
   const { timeZone } = useFamily();
@@ -24,36 +24,31 @@ export function useTaskForm(task: Task | undefined) {
     task ? convertTaskToValues(task, timeZone) : buildNewTaskValues(profiles),
   );
 
-  const saving = useMutation({
+  const saving = useGuardedMutation({
     async mutationFn(values: TaskFormOutput) {
       const body = convertValuesToTask(values, today, timeZone);
       const label = t(task ? 'taskEditor.queued.update' : 'taskEditor.queued.create', { title: body.title });
-      if (task) await queue.submit(taskEndpoints.update, { params: { id: task.id }, body }, { label });
-      else await queue.submit(taskEndpoints.create, { body }, { label });
+      if (task) await submitAction(taskEndpoints.update, { params: { id: task.id }, body }, { label });
+      else await submitAction(taskEndpoints.create, { body }, { label });
     },
+    onSuccess: navigation.goBack,
   });
 
-  const deletion = useMutation({
+  const deletion = useGuardedMutation({
     mutationFn: ({ id, title }: Task) =>
-      queue.submit(
+      submitAction(
         taskEndpoints.remove,
         { params: { id } },
         { label: t('taskEditor.queued.remove', { title }) },
       ),
+    // The screen below the form shows the deleted task, so this returns to the tabs.
+    onSuccess: () => navigation.navigate('Tabs', undefined, { pop: true }),
   });
 
-  // Callbacks passed to `mutate` do not run after an unmount, so a slow reply cannot close another screen.
   return {
     form,
     saving,
     deletion,
-    submitForm: form.handleSubmit((values) =>
-      saving.mutate(values, { onSuccess: () => navigation.goBack() }),
-    ),
-    // The screen below the form shows the deleted task, so this returns to the tabs.
-    deleteTask: (deletedTask: Task) =>
-      deletion.mutate(deletedTask, {
-        onSuccess: () => navigation.navigate('Tabs', undefined, { pop: true }),
-      }),
+    submitForm: form.handleSubmit((values) => saving.mutate(values)),
   };
 }

@@ -1,13 +1,13 @@
 import { iconSchema, rewardSchema } from '@kaurimi/core/api/fields';
 import { taskEndpoints } from '@kaurimi/core/api/tasks';
 import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
-import { useMutation } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useSubmitAction } from '@/lib/queue/useActionQueue';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const formSchema = taskEndpoints.propose.body.extend({
@@ -17,24 +17,24 @@ const formSchema = taskEndpoints.propose.body.extend({
 
 export function useProposalForm() {
   const { t } = useLocale();
-  const queue = useActionQueue();
+  const submitAction = useSubmitAction();
   const navigation = useAppNavigation();
   const form = useSchemaForm(formSchema, { title: '', reward: '', icon: 'star' });
   const rewardText = useWatch({ control: form.control, name: 'reward' });
-  const submission = useMutation({
+  const submission = useGuardedMutation({
     mutationFn: (body: z.output<typeof formSchema>) =>
-      queue.submit(
+      submitAction(
         taskEndpoints.propose,
         { body },
         { label: t('tasks.propose.queueLabel', { title: body.title }) },
       ),
+    onSuccess: () => navigation.navigate('Tabs', { screen: 'Tasks' }, { pop: true }),
   });
-  const openTaskList = () => navigation.navigate('Tabs', { screen: 'Tasks' }, { pop: true });
   return {
     form,
     submission,
     /** undefined while the typed reward is invalid. */
     reward: formSchema.shape.reward.safeParse(rewardText).data,
-    submitForm: form.handleSubmit((values) => submission.mutate(values, { onSuccess: openTaskList })),
+    submitForm: form.handleSubmit((values) => submission.mutate(values)),
   };
 }

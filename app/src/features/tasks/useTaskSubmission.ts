@@ -1,10 +1,10 @@
 import type { Task } from '@kaurimi/core/api/tasks';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { LocalPhoto } from '@/lib/photos/types';
 import { useDraftPhoto } from '@/lib/photos/useDraftPhoto';
 import { useAccountScope, useIsServerReachable } from '@/lib/session/accountScope';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 import { useTaskActions } from './useTaskActions';
 
@@ -18,13 +18,14 @@ export function useTaskSubmission(task: Task) {
   const { photo, setPhoto, releasePhoto } = useDraftPhoto();
   const [uploadPercent, setUploadPercent] = useState(0);
 
-  const upload = useMutation({
+  const upload = useGuardedMutation({
     async mutationFn(localPhoto: LocalPhoto) {
       setUploadPercent(0);
       await api.uploadPhoto(localPhoto, (fraction) => setUploadPercent(Math.floor(fraction * 100)));
       completeTask(task, { photoId: localPhoto.id });
       setPhoto(null);
     },
+    isRepeatable: true,
   });
 
   function changePhoto(newPhoto: LocalPhoto | null): void {

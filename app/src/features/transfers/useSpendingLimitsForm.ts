@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useServerCall } from '@/features/auth/useServerCall';
-import { useGuardedMutation } from '@/features/spending/useGuardedMutation';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const limitInputSchema = createIntegerInputSchema(coinLimitSchema);

@@ -7,9 +7,9 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { useGuardedMutation } from '@/features/spending/useGuardedMutation';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useSubmitAction } from '@/lib/queue/useActionQueue';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 const formSchema = z.object({
   recipientId: z.string().refine((id) => id !== '', createIssueMessage('transfers.send.recipientRequired')),
@@ -19,7 +19,7 @@ const formSchema = z.object({
 
 export function useTransferForm(recipients: MemberProfile[]) {
   const { t } = useLocale();
-  const queue = useActionQueue();
+  const submitAction = useSubmitAction();
   const onlyRecipient = recipients.length === 1 ? recipients[0] : undefined;
   const form = useSchemaForm(formSchema, { recipientId: onlyRecipient?.id ?? '', coins: '', note: '' });
 
@@ -30,7 +30,7 @@ export function useTransferForm(recipients: MemberProfile[]) {
   const submission = useGuardedMutation({
     isRepeatable: true,
     mutationFn: (body: Transfer) =>
-      queue.submit(
+      submitAction(
         transferEndpoints.create,
         { body },
         { label: t('transfers.send.action', getMessageParams(body)) },

@@ -2,7 +2,7 @@ import type { Endpoint, EndpointInput, EndpointResponse } from '@kaurimi/core/ap
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
 
-import { type ApiClient, createApiRequest } from '@/lib/api/apiClient';
+import { type ApiClient, type ApiRequest, createApiRequest } from '@/lib/api/apiClient';
 import { ApiError, isFinalRefusal, UnreachableError } from '@/lib/api/errors';
 import { i18n } from '@/lib/i18n/i18n';
 import { logError } from '@/lib/log';
@@ -10,6 +10,7 @@ import { deletePhotoFile } from '@/lib/photos/photoFiles';
 import type { LocalPhoto } from '@/lib/photos/types';
 
 import { ACTION_FORMAT_VERSION, type ActionStorage, type StoredAction } from './actionStorage';
+import { listBatchRefusals } from './listBatchRefusals';
 
 /** After this many replies with status 500, an action is shown as failed so that it stops blocking the rest. */
 const MAX_SERVER_ERRORS = 5;
@@ -24,15 +25,21 @@ export interface QueuedAction extends StoredAction {
 export interface ActionOptions {
   label: string;
   photo?: LocalPhoto | null;
+  itemLabels?: StoredAction['itemLabels'];
 }
 
 interface Submission {
   resolve(response: unknown): void;
   reject(error: unknown): void;
+  isCallerMounted(): boolean;
 }
 
 function restoreAction(action: StoredAction): QueuedAction {
   return { ...action, status: action.refusal ? 'refused' : 'pending', isStored: true, serverErrorCount: 0 };
+}
+
+function logRefusalStorageError(error: unknown): void {
+  logError('Storing a refusal', error);
 }
 
 /** Stores each write with its idempotency key before sending it, and sends writes one at a time, in order. */
@@ -57,39 +64,24 @@ export class ActionQueue {
   }
 
   /** For one-tap actions. A refusal stays on screen until it is dismissed. Returns the action's id. */
-  enqueue<E extends Endpoint>(
-    endpoint: E,
-    input: EndpointInput<E>,
-    { label, photo = null }: ActionOptions,
-  ): string {
-    const action: QueuedAction = {
-      ...createApiRequest(endpoint, input),
-      version: ACTION_FORMAT_VERSION,
-      id: randomUUID(),
-      sequence: Math.max(Date.now(), (this.actions.at(-1)?.sequence ?? 0) + 1),
-      label,
-      photo,
-      refusal: null,
-      status: 'pending',
-      isStored: false,
-      serverErrorCount: 0,
-    };
-    this.store.setState({ actions: [...this.actions, action] });
+  enqueue<E extends Endpoint>(endpoint: E, input: EndpointInput<E>, options: ActionOptions): string {
+    const action = this.appendAction(createApiRequest(endpoint, input), options);
     void this.storeAndFlush(action);
     return action.id;
   }
 
   /**
-   * For forms. Resolves to the response, or to null when the action stays queued for later. Rejects with
-   * an ApiError, and leaves the queue, when the server refuses it while the form is waiting.
+   * For forms. Resolves to the response, or to null when the action stays in the queue. A refusal rejects
+   * with an ApiError while `isCallerMounted()` is true, and otherwise stays in the queue as a refused action.
    */
   submit<E extends Endpoint>(
     endpoint: E,
     input: EndpointInput<E>,
     options: ActionOptions,
+    isCallerMounted = () => true,
   ): Promise<EndpointResponse<E> | null> {
     return new Promise((resolve, reject) =>
-      this.submissions.set(this.enqueue(endpoint, input, options), { resolve, reject }),
+      this.submissions.set(this.enqueue(endpoint, input, options), { resolve, reject, isCallerMounted }),
     );
   }
 
@@ -117,6 +109,28 @@ export class ActionQueue {
     } finally {
       this.isFlushing = false;
     }
+  }
+
+  private appendAction(
+    request: ApiRequest,
+    { label, itemLabels, photo = null }: ActionOptions,
+    refusal: StoredAction['refusal'] = null,
+  ): QueuedAction {
+    const action: QueuedAction = {
+      ...request,
+      version: ACTION_FORMAT_VERSION,
+      id: randomUUID(),
+      sequence: Math.max(Date.now(), (this.actions.at(-1)?.sequence ?? 0) + 1),
+      label,
+      itemLabels,
+      photo,
+      refusal,
+      status: refusal ? 'refused' : 'pending',
+      isStored: false,
+      serverErrorCount: 0,
+    };
+    this.store.setState({ actions: [...this.actions, action] });
+    return action;
   }
 
   private findNextAction(): QueuedAction | undefined {
@@ -148,6 +162,7 @@ export class ActionQueue {
       return this.handleSendError(action, error);
     }
     this.updateAction(action.id, { status: 'confirmed' });
+    if (!this.hasMountedCaller(action.id)) await this.keepBatchRefusals(action, response);
     void this.refetchQueries().then(() => {
       this.dropFromMemory(action.id);
       this.takeSubmission(action.id)?.resolve(response);
@@ -181,16 +196,29 @@ export class ActionQueue {
   private async refuseAction(action: QueuedAction, error: ApiError): Promise<void> {
     // A refusal usually means that the screen was stale.
     void this.refetchQueries();
+    const hasMountedCaller = this.hasMountedCaller(action.id);
     const submission = this.takeSubmission(action.id);
-    const refusal = { code: error.code, message: error.message };
-    if (submission) this.dropFromMemory(action.id);
-    else this.updateAction(action.id, { status: 'refused', refusal });
-    // The form still holds the photo of a rejected submission, so its file is kept.
-    const storageWrite = submission
-      ? this.storage.remove(action.id)
-      : this.storage.save({ ...action, refusal });
-    await storageWrite.catch((storageError) => logError('Storing a refusal', storageError));
-    submission?.reject(error);
+    if (hasMountedCaller) {
+      // The form still holds the photo of a rejected submission, so its file is kept.
+      this.dropFromMemory(action.id);
+      await this.storage.remove(action.id).catch(logRefusalStorageError);
+      submission?.reject(error);
+    } else {
+      const refusal = { code: error.code, message: error.message };
+      this.updateAction(action.id, { status: 'refused', refusal });
+      await this.storage.save({ ...action, refusal }).catch(logRefusalStorageError);
+      submission?.resolve(null);
+    }
+  }
+
+  private async keepBatchRefusals(action: QueuedAction, response: unknown): Promise<void> {
+    for (const { request, label, refusal } of listBatchRefusals(action, response)) {
+      await this.storage.save(this.appendAction(request, { label }, refusal)).catch(logRefusalStorageError);
+    }
+  }
+
+  private hasMountedCaller(actionId: string): boolean {
+    return this.submissions.get(actionId)?.isCallerMounted() ?? false;
   }
 
   private async deleteStoredAction(action: QueuedAction): Promise<void> {

@@ -18,6 +18,8 @@ const storedActionSchema = z.object({
     .partial(),
   /** Localized text that names the action to the user. */
   label: z.string(),
+  /** The label of each item of a batch, by item id. */
+  itemLabels: z.record(z.string(), z.string()).optional(),
   /** Uploaded before the request is sent. */
   photo: z.object({ id: z.string(), uri: z.string() }).nullable(),
   refusal: refusalBodySchema.nullable(),

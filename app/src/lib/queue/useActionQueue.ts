@@ -3,11 +3,25 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useAccountScope } from '@/lib/session/accountScope';
+import { useIsMounted } from '@/lib/useIsMounted';
 
-import type { ActionQueue, QueuedAction } from './actionQueue';
+import type { ActionOptions, ActionQueue, QueuedAction } from './actionQueue';
 
-export function useActionQueue(): ActionQueue {
+export function useActionQueue(): Omit<ActionQueue, 'submit'> {
   return useAccountScope().queue;
+}
+
+/** Returns `ActionQueue.submit` bound to the calling form, so that a refusal after it closes is still shown. */
+export function useSubmitAction() {
+  const { queue } = useAccountScope();
+  const isMounted = useIsMounted();
+  return function submitAction<E extends Endpoint>(
+    endpoint: E,
+    input: EndpointInput<E>,
+    options: ActionOptions,
+  ) {
+    return queue.submit(endpoint, input, options, isMounted);
+  };
 }
 
 /** Re-renders only when the selected value changes (compared shallowly). */

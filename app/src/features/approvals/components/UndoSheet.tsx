@@ -1,19 +1,20 @@
 import { type ApprovalRequest, requestEndpoints } from '@kaurimi/core/api/requests';
-import { useMutation } from '@tanstack/react-query';
 
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useSubmitAction } from '@/lib/queue/useActionQueue';
 import { useProfile } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 export function UndoSheet({ request, onClose }: { request: ApprovalRequest; onClose(): void }) {
   const { t } = useLocale();
-  const queue = useActionQueue();
+  const submitAction = useSubmitAction();
   const { id, title } = request;
   const name = useProfile(request.memberId)?.name ?? '';
   const label = t('approvals.actions.undoRequest', { title, name });
-  const undo = useMutation({
-    mutationFn: () => queue.submit(requestEndpoints.undo, { params: { id } }, { label }),
+  const undo = useGuardedMutation({
+    mutationFn: () => submitAction(requestEndpoints.undo, { params: { id } }, { label }),
+    onSuccess: onClose,
   });
   return (
     <ConfirmSheet
@@ -23,7 +24,7 @@ export function UndoSheet({ request, onClose }: { request: ApprovalRequest; onCl
         label: t('approvals.undo.confirm'),
         variant: 'danger',
         isLoading: undo.isPending,
-        onPress: () => undo.mutate(undefined, { onSuccess: onClose }),
+        onPress: undo.mutate,
       }}
       error={undo.error}
       onClose={onClose}

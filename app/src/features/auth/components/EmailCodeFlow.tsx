@@ -1,6 +1,5 @@
 import { authEndpoints } from '@kaurimi/core/api/auth';
 import { signInCodeSchema } from '@kaurimi/core/api/fields';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { z } from 'zod';
 
@@ -16,6 +15,7 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useSession } from '@/lib/session/sessionStore';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 const codeFormSchema = z.object({ code: signInCodeSchema });
 
@@ -24,10 +24,12 @@ interface EmailCodeFlowProps {
   verifyCode(body: { email: string; code: string }): Promise<unknown>;
 }
 
-function useSendCode() {
+function useSendCode(onSent?: (email: string) => void) {
   const { publicApi } = useSession();
-  return useMutation({
+  return useGuardedMutation({
     mutationFn: (email: string) => publicApi.call(authEndpoints.sendCode, { body: { email } }),
+    onSuccess: (_response, email) => onSent?.(email),
+    isRepeatable: true,
   });
 }
 
@@ -42,10 +44,8 @@ function EmailStep({
 }) {
   const { t } = useLocale();
   const form = useSchemaForm(authEndpoints.sendCode.body, { email });
-  const sendCode = useSendCode();
-  const submitForm = form.handleSubmit((values) =>
-    sendCode.mutate(values.email, { onSuccess: () => onSent(values.email) }),
-  );
+  const sendCode = useSendCode(onSent);
+  const submitForm = form.handleSubmit((values) => sendCode.mutate(values.email));
   return (
     <ScreenFrame
       {...header}
@@ -82,7 +82,7 @@ function CodeStep({
   const { t } = useLocale();
   const form = useSchemaForm(codeFormSchema, { code: '' });
   const resendCode = useSendCode();
-  const verification = useMutation({ mutationFn: (code: string) => verifyCode({ email, code }) });
+  const verification = useGuardedMutation({ mutationFn: (code: string) => verifyCode({ email, code }) });
   const submitForm = form.handleSubmit(({ code }) => verification.mutate(code));
   const footer = (
     <ActionButtons

@@ -1,5 +1,4 @@
 import { authEndpoints } from '@kaurimi/core/api/auth';
-import { useMutation } from '@tanstack/react-query';
 
 import { CodeField } from '@/components/form/CodeField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
@@ -7,11 +6,12 @@ import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 export function InviteCodeForm({ joinFamily }: { joinFamily(inviteCode: string): Promise<void> }) {
   const { t } = useLocale();
   const form = useSchemaForm(authEndpoints.acceptInvite.body, { inviteCode: '' });
-  const join = useMutation({ mutationFn: joinFamily });
+  const join = useGuardedMutation({ mutationFn: joinFamily });
   const submitForm = form.handleSubmit(({ inviteCode }) => join.mutate(inviteCode));
   return (
     <ScreenFrame

@@ -1,6 +1,5 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { familyEndpoints } from '@kaurimi/core/api/family';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { CodeField } from '@/components/form/CodeField';
@@ -9,6 +8,7 @@ import { ActionButtons } from '@/components/layout/ActionButtons';
 import { Sheet } from '@/components/layout/Sheet';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useAccountScope } from '@/lib/session/accountScope';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { cancelPinRequests, completePinRequests, usePinPromptStore } from '../pinPromptStore';
@@ -19,7 +19,7 @@ function PinForm() {
   const navigation = useAppNavigation();
   const { dismissAll: dismissAllSheets } = useBottomSheetModal();
   const form = useSchemaForm(familyEndpoints.unlock.body, { pin: '' });
-  const unlock = useMutation({
+  const unlock = useGuardedMutation({
     mutationFn: (body: { pin: string }) => api.call(familyEndpoints.unlock, { body }),
     onSuccess: completePinRequests,
     onError: () => form.reset(),

@@ -1,5 +1,4 @@
 import { authEndpoints } from '@kaurimi/core/api/auth';
-import { useMutation } from '@tanstack/react-query';
 
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
@@ -7,6 +6,7 @@ import { useLocale } from '@/lib/i18n/useLocale';
 import { useQueuedActions } from '@/lib/queue/useActionQueue';
 import { useAccountScope } from '@/lib/session/accountScope';
 import { useHome } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 export function SignOutSheet({ onClose }: { onClose(): void }) {
   const { t } = useLocale();
@@ -15,7 +15,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }) {
   const unsyncedActions = useQueuedActions((actions) =>
     actions.filter(({ status }) => status !== 'confirmed'),
   );
-  const signOut = useMutation({
+  const signOut = useGuardedMutation({
     async mutationFn() {
       await Promise.all(unsyncedActions.map((action) => queue.discard(action)));
       // Signing out also works offline: the token is then deleted here and expires on the server.

@@ -1,17 +1,17 @@
 import { relativeEndpoints } from '@kaurimi/core/api/familyLinks';
-import { useMutation } from '@tanstack/react-query';
 
 import { CodeField } from '@/components/form/CodeField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { useServerCall } from '@/features/auth/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 export function AcceptLinkForm({ onAccepted }: { onAccepted?(): void }) {
   const { t } = useLocale();
   const callServer = useServerCall();
   const form = useSchemaForm(relativeEndpoints.acceptLink.body, { code: '' });
-  const acceptance = useMutation({
+  const acceptance = useGuardedMutation({
     mutationFn: (code: string) => callServer(relativeEndpoints.acceptLink, { body: { code } }),
     onSuccess: onAccepted,
   });

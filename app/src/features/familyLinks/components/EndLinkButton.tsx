@@ -1,11 +1,11 @@
 import type { familyLinkEndpoints, relativeEndpoints } from '@kaurimi/core/api/familyLinks';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useServerCall } from '@/features/auth/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 interface EndLinkButtonProps {
   endpoint: typeof familyLinkEndpoints.end | typeof relativeEndpoints.leaveLink;
@@ -19,7 +19,7 @@ export function EndLinkButton({ endpoint, linkId, counterpartyName, message }: E
   const { t } = useLocale();
   const callServer = useServerCall();
   const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useMutation({
+  const removal = useGuardedMutation({
     mutationFn: () => callServer(endpoint, { params: { id: linkId } }),
     onSuccess: () => setIsConfirming(false),
   });

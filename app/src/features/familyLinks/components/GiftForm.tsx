@@ -1,34 +1,32 @@
 import { type LinkedMember, relativeEndpoints } from '@kaurimi/core/api/familyLinks';
 import { noteSchema, rewardSchema } from '@kaurimi/core/api/fields';
 import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
-import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { z } from 'zod';
 
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useSubmitAction } from '@/lib/queue/useActionQueue';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 const giftFormSchema = z.object({ coins: createIntegerInputSchema(rewardSchema), message: noteSchema });
 
 export function GiftForm({ recipient, onSent }: { recipient: LinkedMember; onSent(): void }) {
   const { t } = useLocale();
-  const queue = useActionQueue();
-  // One id for the life of the form, so that a double tap cannot create two gifts.
-  const [id] = useState(randomUUID);
+  const submitAction = useSubmitAction();
   const form = useSchemaForm(giftFormSchema, { coins: '', message: '' });
-  const submission = useMutation({
+  const submission = useGuardedMutation({
     mutationFn: (values: z.output<typeof giftFormSchema>) =>
-      queue.submit(
+      submitAction(
         relativeEndpoints.sendGift,
-        { body: { ...values, id, memberId: recipient.id } },
+        { body: { ...values, id: randomUUID(), memberId: recipient.id } },
         { label: t('familyLinks.gift.title', { name: recipient.name }) },
       ),
+    onSuccess: onSent,
   });
-  const submitForm = form.handleSubmit((values) => submission.mutate(values, { onSuccess: onSent }));
+  const submitForm = form.handleSubmit((values) => submission.mutate(values));
   return (
     <>
       <TextField

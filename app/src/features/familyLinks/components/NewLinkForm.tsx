@@ -3,7 +3,6 @@ import {
   type IssuedFamilyLink,
   type NewFamilyLink,
 } from '@kaurimi/core/api/familyLinks';
-import { useMutation } from '@tanstack/react-query';
 import { useController } from 'react-hook-form';
 
 import { DiscardGuard } from '@/components/form/DiscardGuard';
@@ -18,6 +17,7 @@ import { buildMemberChoices } from '@/features/goals/components/buildMemberChoic
 import { CheckboxChips } from '@/features/taskEditor/components/CheckboxChips';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useProfiles } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 export function NewLinkForm({ onCreated }: { onCreated(link: IssuedFamilyLink): void }) {
   const { t } = useLocale();
@@ -29,9 +29,9 @@ export function NewLinkForm({ onCreated }: { onCreated(link: IssuedFamilyLink): 
     memberIds: children.map(({ id }) => id),
   });
   const memberIds = useController({ control: form.control, name: 'memberIds' });
-  const creation = useMutation({
+  const creation = useGuardedMutation({
     mutationFn: (body: NewFamilyLink) => callServer(familyLinkEndpoints.create, { body }),
-    onSuccess: (link) => onCreated(link),
+    onSuccess: onCreated,
   });
   const submitForm = form.handleSubmit((body) => creation.mutate(body));
   return (

@@ -1,16 +1,16 @@
 import { type Goal, goalEndpoints } from '@kaurimi/core/api/goals';
-import { useMutation } from '@tanstack/react-query';
 
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { useServerCall } from '@/features/auth/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 import { MovePreview } from './MovePreview';
 
 export function CancelChipInSheet({ goal, onClose }: { goal: Goal; onClose(): void }) {
   const { t } = useLocale();
   const callServer = useServerCall();
-  const cancellation = useMutation({
+  const cancellation = useGuardedMutation({
     mutationFn: () => callServer(goalEndpoints.cancelChipIn, { params: { id: goal.id } }),
     onSuccess: onClose,
   });

@@ -1,13 +1,13 @@
 import { type Goal, goalEndpoints } from '@kaurimi/core/api/goals';
 import { listQuickAmounts } from '@kaurimi/core/rules/goalDeposit';
 import { countMissingCoins } from '@kaurimi/core/rules/goals';
-import { useMutation } from '@tanstack/react-query';
 
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { Sheet } from '@/components/layout/Sheet';
 import { useServerCall } from '@/features/auth/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 import { useCoinAmountForm } from '../useCoinAmountForm';
 import { AmountFields } from './AmountFields';
@@ -27,7 +27,7 @@ function ChipInForm({ goal, onClose }: ChipInSheetProps) {
     maxCoins: missingCoins,
     maxMessage: t('goals.refusals.overTarget', { count: missingCoins }),
   });
-  const chipIn = useMutation({
+  const chipIn = useGuardedMutation({
     mutationFn: (coins: number) =>
       callServer(goalEndpoints.chipIn, { params: { id: goal.id }, body: { coins } }),
     onSuccess: onClose,
@@ -45,7 +45,6 @@ function ChipInForm({ goal, onClose }: ChipInSheetProps) {
           label: form.coins > 0 ? confirmLabel : t('goals.chipIn.title'),
           onPress: form.handleSubmit(({ coins }) => chipIn.mutate(coins)),
           isLoading: chipIn.isPending,
-          isDisabled: chipIn.isSuccess,
         }}
         error={chipIn.error}
       />

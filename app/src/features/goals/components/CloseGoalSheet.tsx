@@ -3,9 +3,8 @@ import { type Goal, goalEndpoints } from '@kaurimi/core/api/goals';
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useEnqueueOnce } from '@/lib/queue/useEnqueueOnce';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-
-import { useSingleAction } from '../useSingleAction';
 
 interface CloseGoalSheetProps {
   goal: Goal;
@@ -17,7 +16,7 @@ interface CloseGoalSheetProps {
 export function CloseGoalSheet({ goal, action, onClose }: CloseGoalSheetProps) {
   const { t } = useLocale();
   const navigation = useAppNavigation();
-  const enqueueOnce = useSingleAction(() => {
+  const enqueueOnce = useEnqueueOnce(() => {
     onClose();
     navigation.goBack();
   });

@@ -7,12 +7,12 @@ import { ActionButtons } from '@/components/layout/ActionButtons';
 import { Sheet } from '@/components/layout/Sheet';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useEnqueueOnce } from '@/lib/queue/useEnqueueOnce';
 import { useViewer } from '@/lib/session/useOverview';
 
 import type { GoalSheetProps } from '../types';
 import { useCoinAmountForm } from '../useCoinAmountForm';
 import { useDepositLimits } from '../useDepositLimits';
-import { useSingleAction } from '../useSingleAction';
 import { AmountFields } from './AmountFields';
 import { DepositNotices } from './DepositNotices';
 import { MovePreview } from './MovePreview';
@@ -24,7 +24,7 @@ interface DepositSheetProps extends GoalSheetProps {
 function DepositForm({ goal, saver, initialCoins, onClose }: DepositSheetProps) {
   const { t } = useLocale();
   const viewer = useViewer();
-  const enqueueOnce = useSingleAction(onClose);
+  const enqueueOnce = useEnqueueOnce(onClose);
   const { availableCoins, defaultSource, missingCoins } = useDepositLimits({ goal, saver });
   const [source, setSource] = useState(defaultSource);
   const sourceCoins = availableCoins[source];

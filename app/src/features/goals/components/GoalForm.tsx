@@ -30,7 +30,7 @@ export function GoalForm({ goal, ownerId }: { goal?: Goal; ownerId: string }) {
           primary={{
             label: t(goal ? 'common.save' : 'goals.form.create'),
             onPress: form.submitForm,
-            isLoading: saving.isPending || saving.isSuccess,
+            isLoading: saving.isPending,
           }}
           error={saving.error}
         />

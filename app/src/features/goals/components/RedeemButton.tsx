@@ -2,13 +2,13 @@ import { goalEndpoints } from '@kaurimi/core/api/goals';
 
 import { Button } from '@/components/ui/Button';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useEnqueueOnce } from '@/lib/queue/useEnqueueOnce';
 
 import type { GoalSaverProps } from '../types';
-import { useSingleAction } from '../useSingleAction';
 
 export function RedeemButton({ goal, saver, onQueued }: GoalSaverProps & { onQueued?(): void }) {
   const { t } = useLocale();
-  const enqueueOnce = useSingleAction(onQueued);
+  const enqueueOnce = useEnqueueOnce(onQueued);
   const actionLabel = t('goals.queued.redeem', { title: goal.title });
   return (
     <Button

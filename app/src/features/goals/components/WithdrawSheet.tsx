@@ -4,10 +4,10 @@ import { listQuickAmounts } from '@kaurimi/core/rules/goalDeposit';
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { Sheet } from '@/components/layout/Sheet';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useEnqueueOnce } from '@/lib/queue/useEnqueueOnce';
 
 import type { GoalSheetProps } from '../types';
 import { useCoinAmountForm } from '../useCoinAmountForm';
-import { useSingleAction } from '../useSingleAction';
 import { AmountFields } from './AmountFields';
 import { MovePreview } from './MovePreview';
 
@@ -18,7 +18,7 @@ interface WithdrawSheetProps extends GoalSheetProps {
 
 function WithdrawForm({ goal, saver, ownCoins, onClose }: WithdrawSheetProps) {
   const { t } = useLocale();
-  const enqueueOnce = useSingleAction(onClose);
+  const enqueueOnce = useEnqueueOnce(onClose);
   const form = useCoinAmountForm({
     maxCoins: ownCoins,
     maxMessage: t('goals.amount.tooMany', { limit: ownCoins }),

@@ -1,9 +1,9 @@
 import { getCsvFileName, transactionEndpoints, type TransactionFilter } from '@kaurimi/core/api/transactions';
-import { useMutation } from '@tanstack/react-query';
 
 import { type ApiClient, createApiRequest, REQUEST_TIMEOUT_MS } from '@/lib/api/apiClient';
 import { useAccountScope } from '@/lib/session/accountScope';
 import { useOverview } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 import { shareCsvFile } from './shareCsvFile';
 
@@ -37,8 +37,9 @@ async function downloadCsv(api: ApiClient, filter: TransactionFilter): Promise<A
 export function useCsvExport() {
   const { api } = useAccountScope();
   const { today } = useOverview();
-  return useMutation({
+  return useGuardedMutation({
     mutationFn: async (filter: TransactionFilter) =>
       shareCsvFile(getCsvFileName(today), await downloadCsv(api, filter)),
+    isRepeatable: true,
   });
 }

@@ -2,7 +2,6 @@ import { coinsSchema } from '@kaurimi/core/api/fields';
 import type { Member } from '@kaurimi/core/api/members';
 import { rewardEndpoints } from '@kaurimi/core/api/rewards';
 import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
-import { useMutation } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -11,6 +10,7 @@ import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { useServerCall } from '@/features/auth/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 export type AdjustmentType = 'bonus' | 'deduction';
 
@@ -28,12 +28,13 @@ export function AdjustmentForm({ member, type, onSaved }: AdjustmentFormProps) {
   const callServer = useServerCall();
   const { control, handleSubmit } = useSchemaForm(formSchema, { coins: '', note: '' });
   const sign = type === 'bonus' ? 1 : -1;
-  const adjustment = useMutation({
+  const adjustment = useGuardedMutation({
     mutationFn: ({ coins, note }: z.output<typeof formSchema>) =>
       callServer(rewardEndpoints.adjustBalance, {
         params: { id: member.id },
         body: { coins: sign * coins, note },
       }),
+    onSuccess: onSaved,
   });
 
   const typedCoins = coinsInputSchema.safeParse(useWatch({ control, name: 'coins' })).data ?? 0;
@@ -63,7 +64,7 @@ export function AdjustmentForm({ member, type, onSaved }: AdjustmentFormProps) {
           label: t(`approvals.adjustment.${type}.submit`),
           variant: type === 'bonus' ? 'solid' : 'danger',
           isLoading: adjustment.isPending,
-          onPress: handleSubmit((values) => adjustment.mutate(values, { onSuccess: onSaved })),
+          onPress: handleSubmit((values) => adjustment.mutate(values)),
         }}
         error={adjustment.error}
       />

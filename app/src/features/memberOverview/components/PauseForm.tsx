@@ -1,13 +1,13 @@
 import { taskEndpoints } from '@kaurimi/core/api/tasks';
 import type { TaskPause } from '@kaurimi/core/rules/pauses';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useSubmitAction } from '@/lib/queue/useActionQueue';
 import { useOverview } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 interface PauseFormProps {
   memberId: string | null;
@@ -18,16 +18,17 @@ interface PauseFormProps {
 
 export function PauseForm({ memberId, pause, onSaved }: PauseFormProps) {
   const { t } = useLocale();
-  const queue = useActionQueue();
+  const submitAction = useSubmitAction();
   const { today } = useOverview();
   const [endDate, setEndDate] = useState(pause?.endDate ?? null);
-  const saving = useMutation({
+  const saving = useGuardedMutation({
     mutationFn: () =>
-      queue.submit(
+      submitAction(
         taskEndpoints.pause,
         { body: { memberId, endDate } },
         { label: t('approvals.pause.open') },
       ),
+    onSuccess: onSaved,
   });
   return (
     <>
@@ -44,7 +45,7 @@ export function PauseForm({ memberId, pause, onSaved }: PauseFormProps) {
         primary={{
           label: t(pause ? 'common.save' : 'approvals.pause.submit'),
           isLoading: saving.isPending,
-          onPress: () => saving.mutate(undefined, { onSuccess: onSaved }),
+          onPress: saving.mutate,
         }}
         error={saving.error}
       />

@@ -1,6 +1,5 @@
 import type { DevicePlatform } from '@kaurimi/core/api/auth';
 import { type Member, memberEndpoints, type MemberSession } from '@kaurimi/core/api/members';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
@@ -11,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useServerCall } from '@/features/auth/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily } from '@/lib/session/useOverview';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 const PLATFORM_ICONS: Record<DevicePlatform, IconName> = {
   ios: 'phone-portrait',
@@ -24,7 +24,7 @@ export function DeviceRow({ member, session }: { member: Member; session: Member
   const { timeZone } = useFamily();
   const callServer = useServerCall();
   const [isConfirming, setIsConfirming] = useState(false);
-  const signOut = useMutation({
+  const signOut = useGuardedMutation({
     mutationFn: () =>
       callServer(memberEndpoints.revokeSession, { params: { id: member.id, sessionId: session.id } }),
     onSuccess: () => setIsConfirming(false),

@@ -1,5 +1,4 @@
 import { type Member, memberEndpoints } from '@kaurimi/core/api/members';
-import { useMutation } from '@tanstack/react-query';
 
 import { Sheet } from '@/components/layout/Sheet';
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +9,7 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useServerCall } from '@/features/auth/useServerCall';
 import { useApiQuery } from '@/lib/api/useApiQuery';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 import { DeviceRow } from './DeviceRow';
 import { InviteCodePanel } from './InviteCodePanel';
@@ -19,7 +19,10 @@ export function MemberDevicesCard({ member }: { member: Member }) {
   const callServer = useServerCall();
   const params = { id: member.id };
   const sessions = useApiQuery(memberEndpoints.listSessions, { params });
-  const invite = useMutation({ mutationFn: () => callServer(memberEndpoints.issueInvite, { params }) });
+  const invite = useGuardedMutation({
+    mutationFn: () => callServer(memberEndpoints.issueInvite, { params }),
+    isRepeatable: true,
+  });
   return (
     <Card overline={t('members.devices.overline')} title={t('members.devices.title')}>
       <QueryBoundary query={sessions}>

@@ -1,5 +1,4 @@
 import { type Member, memberEndpoints } from '@kaurimi/core/api/members';
-import { useMutation } from '@tanstack/react-query';
 
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { Card } from '@/components/ui/Card';
@@ -7,13 +6,15 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
 import { useServerCall } from '@/features/auth/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 export function ParentRightsCard({ member }: { member: Member }) {
   const { t } = useLocale();
   const callServer = useServerCall();
-  const update = useMutation({
+  const update = useGuardedMutation({
     mutationFn: (hasParentRights: boolean) =>
       callServer(memberEndpoints.setParentRights, { params: { id: member.id }, body: { hasParentRights } }),
+    isRepeatable: true,
   });
   const needsNewInvite = update.isSuccess && member.hasParentRights && member.userId === null;
   return (

@@ -28,7 +28,7 @@ export function RemoveMemberButton({ member, removal }: { member: Member; remova
           confirm={{
             label: t('members.remove.confirm'),
             variant: 'danger',
-            onPress: () => removal.removeMember(member.id),
+            onPress: () => removal.mutate(member.id),
             isLoading: removal.isPending,
           }}
           error={removal.error}

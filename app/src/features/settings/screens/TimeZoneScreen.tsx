@@ -18,7 +18,7 @@ import { useFamilyUpdate } from '../useFamilyUpdate';
 export function TimeZoneScreen() {
   const { t } = useLocale();
   const { family, viewer } = useOverview();
-  const { update, saveChanges } = useFamilyUpdate();
+  const update = useFamilyUpdate();
   const [searchText, setSearchText] = useState('');
   const [timeZone, setTimeZone] = useState(family.timeZone);
   if (!viewer.hasParentRights) return <UnavailableFrame title={t('settings.timeZone.title')} />;
@@ -29,7 +29,7 @@ export function TimeZoneScreen() {
     <ActionButtons
       primary={{
         label: t('common.save'),
-        onPress: () => saveChanges({ timeZone }),
+        onPress: () => update.mutate({ timeZone }),
         isLoading: update.isPending,
         isDisabled: !isDirty,
       }}

@@ -29,7 +29,7 @@ export function StarterTaskPicker({ member, onAdded, children }: PropsWithChildr
   const { t, formatCoinValue } = useLocale();
   const family = useFamily();
   const navigation = useAppNavigation();
-  const starterTasks = useStarterTasks(member);
+  const starterTasks = useStarterTasks(member, onAdded);
   const { selectedOptions, creation } = starterTasks;
   const weeklyCoins = calculateWeeklyCoins(selectedOptions);
 
@@ -48,7 +48,7 @@ export function StarterTaskPicker({ member, onAdded, children }: PropsWithChildr
           label: t('taskEditor.starter.submit', { count: selectedOptions.length }),
           isLoading: creation.isPending,
           isDisabled: selectedOptions.length === 0,
-          onPress: () => creation.mutate(selectedOptions, { onSuccess: onAdded }),
+          onPress: () => creation.mutate(selectedOptions),
         }}
         secondary={{
           label: t('taskEditor.starter.writeOwn'),

@@ -19,7 +19,7 @@ import { RepeatFields } from './RepeatFields';
 
 export function TaskForm({ task }: { task: Task | undefined }) {
   const { t } = useLocale();
-  const { form, saving, deletion, submitForm, deleteTask } = useTaskForm(task);
+  const { form, saving, deletion, submitForm } = useTaskForm(task);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { control, formState } = form;
 
@@ -36,7 +36,6 @@ export function TaskForm({ task }: { task: Task | undefined }) {
           label: t(task ? 'common.save' : 'taskEditor.form.submit'),
           onPress: submitForm,
           isLoading: saving.isPending,
-          isDisabled: saving.isSuccess,
         }}
         error={saving.error}
       />
@@ -70,7 +69,7 @@ export function TaskForm({ task }: { task: Task | undefined }) {
             label: t('common.delete'),
             variant: 'danger',
             isLoading: deletion.isPending,
-            onPress: () => deleteTask(task),
+            onPress: () => deletion.mutate(task),
           }}
           error={deletion.error}
           onClose={() => setIsConfirmingDeletion(false)}

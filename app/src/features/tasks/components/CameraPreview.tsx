@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -10,6 +9,7 @@ import { createStyleHook } from '@/design/theme';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { preparePhoto } from '@/lib/photos/preparePhoto';
 import type { LocalPhoto } from '@/lib/photos/types';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 const WINDOW_HEIGHT_RATIO = 0.5;
 
@@ -20,9 +20,9 @@ export function CameraPreview({ onCapture }: { onCapture(photo: LocalPhoto): voi
   const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
   const cameraRef = useRef<CameraView>(null);
   const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
-  const capture = useMutation({
+  const capture = useGuardedMutation({
     mutationFn: async (camera: CameraView) => preparePhoto(await camera.takePictureAsync()),
-    onSuccess: (photo) => onCapture(photo),
+    onSuccess: onCapture,
   });
 
   if (cameraStatus === 'failed') return <Notice tone="warning" message={t('tasks.camera.unavailable')} />;

@@ -1,6 +1,6 @@
 import type { Member } from '@kaurimi/core/api/members';
 import type { Task } from '@kaurimi/core/api/tasks';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { ChoiceGroup } from '@/components/form/ChoiceGroup';
 import { ActionButtons } from '@/components/layout/ActionButtons';
@@ -22,12 +22,8 @@ export function CompleteForMemberForm({ task, members, onSubmitted }: CompleteFo
   // With several members nobody is preselected, so that a hurried tap cannot pay the wrong one.
   const [memberId, setMemberId] = useState(members.length === 1 ? members[0]?.id : undefined);
   const member = members.find(({ id }) => id === memberId);
-  const isSubmitted = useRef(false);
 
   function submitCompletion(): void {
-    // The button stays on screen while the sheet closes.
-    if (isSubmitted.current) return;
-    isSubmitted.current = true;
     completeTask(task, { memberId, approve: true });
     onSubmitted();
   }

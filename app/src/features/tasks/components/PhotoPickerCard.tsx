@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
@@ -10,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { pickLibraryPhoto } from '@/lib/photos/preparePhoto';
 import type { LocalPhoto } from '@/lib/photos/types';
+import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 import { CameraButton } from './CameraButton';
 import { usePhotoStyles } from './photoStyles';
@@ -24,9 +24,10 @@ interface PhotoPickerCardProps {
 export function PhotoPickerCard({ photo, isRequired, isUploading, onChange }: PhotoPickerCardProps) {
   const photoStyles = usePhotoStyles();
   const { t } = useLocale();
-  const libraryPick = useMutation({
+  const libraryPick = useGuardedMutation({
     mutationFn: () => pickLibraryPhoto(),
     onSuccess: (pickedPhoto) => pickedPhoto && onChange(pickedPhoto),
+    isRepeatable: true,
   });
 
   if (photo) {
@@ -70,7 +71,7 @@ export function PhotoPickerCard({ photo, isRequired, isUploading, onChange }: Ph
           style={styles.button}
           icon="images"
           label={t('tasks.photo.library')}
-          onPress={() => libraryPick.mutate()}
+          onPress={libraryPick.mutate}
           isLoading={libraryPick.isPending}
         />
       </Row>

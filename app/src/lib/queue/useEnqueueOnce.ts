@@ -1,13 +1,10 @@
 import type { Endpoint, EndpointInput } from '@kaurimi/core/api/endpoint';
 import { useRef } from 'react';
 
-import { useActionQueue } from '@/lib/queue/useActionQueue';
+import { useActionQueue } from './useActionQueue';
 
-/**
- * Returns a function that queues an action on its first call only. For a component that unmounts once its
- * action is queued, but can be tapped again until then, such as a closing sheet.
- */
-export function useSingleAction(onQueued?: () => void) {
+/** Returns a function that queues an action on its first call only. For a component that then unmounts. */
+export function useEnqueueOnce(onQueued?: () => void) {
   const queue = useActionQueue();
   const isQueued = useRef(false);
   return function enqueueOnce<E extends Endpoint>(endpoint: E, input: EndpointInput<E>, label: string): void {
