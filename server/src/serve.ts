@@ -13,6 +13,9 @@ export async function serveUntilSignal(server: FastifyInstance, runtime: Runtime
   });
   const stopScheduler = startScheduler(runtime);
   await signalReceived;
+  // A connection that was busy at close() would otherwise stay open for the whole keep-alive timeout.
+  const idleConnectionTimer = setInterval(() => server.server.closeIdleConnections(), 100);
   await Promise.all([server.close(), stopScheduler()]);
+  clearInterval(idleConnectionTimer);
   await runtime.close();
 }

@@ -1,9 +1,9 @@
 import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
 import { getLocalDate } from '@kaurimi/core/rules/timeZone';
 
-import { buildSelectList, defineWideSelect, type Statement } from '../db/connection';
+import { buildSelectList, defineStatement } from '../db/connection';
 import type { FamilyRow, MemberRow } from '../db/tables';
-import type { BaseContext, FamilyState, TransactionContext } from './types';
+import type { FamilySnapshot, FamilyState, TransactionContext } from './types';
 
 const FAMILY_COLUMNS = buildSelectList<FamilyRow>('families', [
   'id',
@@ -51,42 +51,47 @@ const MEMBER_COLUMNS = buildSelectList<MemberRow>('members', [
   'removedAt',
 ]);
 
-const SELECT_FAMILY = `select ${FAMILY_COLUMNS} from families where id = $1 and deleted_at is null`;
-const selectFamily = defineWideSelect<FamilyRow>('select_family', SELECT_FAMILY);
-const selectFamilyForUpdate = defineWideSelect<FamilyRow>(
-  'lock_family',
-  `${SELECT_FAMILY} for no key update`,
-);
-const selectMembers = defineWideSelect<MemberRow>(
-  'select_members',
-  `select ${MEMBER_COLUMNS} from members where family_id = $1 order by sequence`,
-);
+/** Builds an expression whose JSON value is the FamilySnapshot, or null for a deleted family. */
+export function buildSnapshotExpression(familyIdSql: string): string {
+  return `(
+    select json_build_object(
+      'family', family,
+      'allMembers', array(
+        select member from (select ${MEMBER_COLUMNS} from members where family_id = family.id order by sequence) as member
+      ),
+      'hasWinnableChallenge', exists (select from challenges where family_id = family.id and won_at is null)
+    )
+    from (select ${FAMILY_COLUMNS} from families where id = ${familyIdSql} and deleted_at is null) as family
+  )`;
+}
 
-async function queryFamilyState(
-  context: BaseContext,
-  familyStatement: Statement<FamilyRow>,
-  familyId: string,
-): Promise<FamilyState> {
-  // Two statements: one joined statement would read balances from a snapshot that predates the lock.
-  const [[family], allMembers] = await Promise.all([
-    context.runStatement(familyStatement, [familyId]),
-    context.runStatement(selectMembers, [familyId]),
-  ]);
-  if (!family) throw new RefusalError(refusals.notFound);
+const selectSnapshot = defineStatement<{ snapshot: FamilySnapshot | null }>(
+  'select_family_snapshot',
+  `select ${buildSnapshotExpression('$1')} as snapshot`,
+);
+const lockFamily = defineStatement('lock_family', 'select from families where id = $1 for no key update');
+
+export class FamilyNotFoundError extends RefusalError {}
+
+export function createFamilyState(snapshot: FamilySnapshot | null | undefined, now: Date): FamilyState {
+  if (!snapshot) throw new FamilyNotFoundError(refusals.notFound);
+  const { family, allMembers, hasWinnableChallenge } = snapshot;
   return {
     family,
     allMembers,
+    hasWinnableChallenge,
     members: allMembers.filter((member) => member.removedAt === null),
-    today: getLocalDate(context.now, family.timeZone),
+    today: getLocalDate(now, family.timeZone),
   };
 }
 
-export function loadFamilyState(context: BaseContext, familyId: string): Promise<FamilyState> {
-  return queryFamilyState(context, selectFamily, familyId);
-}
-
 /** Takes the row lock that serializes all writes of a family, then reads its state. */
-export function lockFamilyState(context: TransactionContext, familyId: string): Promise<FamilyState> {
+export async function lockFamilyState(context: TransactionContext, familyId: string): Promise<FamilyState> {
   context.changedFamilyIds.add(familyId);
-  return queryFamilyState(context, selectFamilyForUpdate, familyId);
+  // Two statements: a single one would read balances from a snapshot that predates the lock.
+  const [, [row]] = await Promise.all([
+    context.runStatement(lockFamily, [familyId]),
+    context.runStatement(selectSnapshot, [familyId]),
+  ]);
+  return createFamilyState(row?.snapshot, context.now);
 }

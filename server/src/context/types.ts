@@ -29,9 +29,14 @@ export interface FamilyState {
   members: MemberRow[];
   /** Also includes removed members, whom history still names. */
   allMembers: MemberRow[];
+  /** When false, an approval skips its challenge query. */
+  hasWinnableChallenge: boolean;
   /** The date of `now` in the family's time zone. */
   today: CalendarDate;
 }
+
+/** The stored part of a FamilyState. */
+export type FamilySnapshot = Pick<FamilyState, 'family' | 'allMembers' | 'hasWinnableChallenge'>;
 
 export interface SessionRecord {
   id: string;
@@ -42,6 +47,8 @@ export interface SessionRecord {
   language: Language;
   lastUsedAt: string;
   pinUnlockedUntil: string | null;
+  /** Loaded with the session on routes that take no lock, which saves them a round trip. */
+  familySnapshot?: FamilySnapshot | null;
 }
 
 interface RequestState {

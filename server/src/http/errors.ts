@@ -4,7 +4,8 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { getRequestLanguage } from './requestInput';
 
-const POSTGRES_LOCK_TIMEOUT = '55P03';
+// lock_not_available and deadlock_detected. A deletion can lock several families, and so can deadlock.
+const POSTGRES_LOCK_CODES = ['55P03', '40P01'];
 
 // Connection exceptions, insufficient resources, and a database that is shutting down or starting.
 const POSTGRES_OUTAGE_CODE = /^(08|53|57P)/;
@@ -19,7 +20,7 @@ function isOutage(error: FastifyError): boolean {
 
 function convertToRefusalError(error: FastifyError | RefusalError): RefusalError {
   if (error instanceof RefusalError) return error;
-  if (error.code === POSTGRES_LOCK_TIMEOUT) return new RefusalError(refusals.familyBusy);
+  if (POSTGRES_LOCK_CODES.includes(error.code)) return new RefusalError(refusals.familyBusy);
   if (error.statusCode === 413) return new RefusalError(refusals.payloadTooLarge);
   if (error.statusCode && error.statusCode < 500) {
     return new RefusalError(

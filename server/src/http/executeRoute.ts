@@ -2,7 +2,7 @@ import type { Access, Endpoint } from '@kaurimi/core/api/endpoint';
 import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
 import type { FastifyRequest } from 'fastify';
 
-import { loadFamilyState, lockFamilyState } from '../context/familyState';
+import { createFamilyState, lockFamilyState } from '../context/familyState';
 import { assertParent, assertPinUnlocked } from '../context/guards';
 import { createContext, runTransaction } from '../context/transaction';
 import type { BaseContext, FamilyState, PublicContext, TransactionContext } from '../context/types';
@@ -99,7 +99,7 @@ async function executeWithoutTransaction(
   const { request, runtime } = exchange;
   const familyId = getRequiredFamilyId(endpoint.access, request);
   const baseContext = createContext(runtime, access);
-  const familyState = familyId ? await loadFamilyState(baseContext, familyId) : null;
+  const familyState = familyId ? createFamilyState(request.session?.familySnapshot, baseContext.now) : null;
   const context = authorizeRequest(endpoint.access, request, baseContext, familyState);
   const result = await route.handle(context, parseRequestInput(endpoint, request), exchange);
   return endpoint.response ? serializeResponse(endpoint, result) : result;

@@ -46,6 +46,7 @@ export function registerRoute(server: FastifyInstance, runtime: Runtime, route: 
       request.session = await authenticateToken(
         createContext(runtime),
         parseBearerToken(request.headers.authorization),
+        { loadsFamily: route.mode !== 'write' },
       );
     },
     handler: (request, reply) => executeRoute(route, { request, reply, runtime }),

@@ -1,6 +1,6 @@
 import { homeEndpoints, type Overview } from '@kaurimi/core/api/home';
 
-import { loadFamilyState } from '../../context/familyState';
+import { createFamilyState } from '../../context/familyState';
 import { getMember } from '../../context/guards';
 import type { MemberContext } from '../../context/types';
 import { defineRoute } from '../../http/route';
@@ -50,7 +50,7 @@ export const homeFeature: Feature = {
       if (familyId === null || memberId === null) {
         return { user, language, isRelative: await hasActiveLinks(context), overview: null };
       }
-      const familyState = await loadFamilyState(context, familyId);
+      const familyState = createFamilyState(context.session.familySnapshot, context.now);
       const viewer = getMember(familyState, memberId);
       return {
         user,

@@ -41,7 +41,7 @@ export const completionHandler: RequestHandler = {
         },
       });
     }
-    await advanceChallenges(context, request, workDate);
+    if (context.hasWinnableChallenge) await advanceChallenges(context, request, workDate);
     return { approvedOn: context.today, paidCoins: coins, savePercent: member.savePercent };
   },
 };

@@ -14,7 +14,8 @@ const selectRecentRewards = defineWideSelect<RequestRow>(
    order by approved_on desc, decided_at desc, sequence desc limit ${RECENT_REWARD_LIMIT}`,
 );
 
-export function listRecentRewards(context: MemberContext): Promise<RequestRow[]> {
+export async function listRecentRewards(context: MemberContext): Promise<RequestRow[]> {
+  if (context.viewer.lifetimeEarned === 0) return [];
   return context.runStatement(selectRecentRewards, [context.viewer.id]);
 }
 

@@ -39,13 +39,14 @@ export interface OccurrenceState {
 }
 
 // An approved proposal only opened the task, so it is not a request of any occurrence.
+// The input is JSON because PostgreSQL would plan the statement again for every array length.
 const selectOccurrenceRequests = defineWideSelect<OccurrenceRequest>(
   'select_occurrence_requests',
-  `select latest.* from unnest($1::uuid[], $2::date[], $3::date[]) as occurrence(task_id, start_date, end_date)
+  `select latest.* from json_to_recordset($1) as occurrence("taskId" uuid, "startDate" date, "endDate" date)
    cross join lateral (
      select ${buildSelectList<OccurrenceRequest>('requests', REQUEST_KEYS)} from requests
-     where ref_id = occurrence.task_id
-       and occurrence_date between occurrence.start_date and coalesce(occurrence.end_date, 'infinity')
+     where ref_id = "taskId"
+       and occurrence_date between "startDate" and coalesce("endDate", 'infinity')
        and status <> 'cancelled' and (type = 'completion' or status = 'pending')
      order by status = 'rejected', sequence desc limit 1
    ) as latest`,
@@ -76,9 +77,13 @@ export async function loadOccurrenceStates(
     };
   });
   const requests = await context.runStatement(selectOccurrenceRequests, [
-    tasks.map((task) => task.id),
-    schedules.map(({ occurrence }) => occurrence.startDate),
-    schedules.map(({ occurrence }) => occurrence.endDate),
+    JSON.stringify(
+      schedules.map(({ task, occurrence: { startDate, endDate } }) => ({
+        taskId: task.id,
+        startDate,
+        endDate,
+      })),
+    ),
   ]);
   const requestsByTaskId = new Map(requests.map((request) => [request.refId, request]));
   return schedules.map(({ task, occurrence, isScheduledOnDate }) => ({
