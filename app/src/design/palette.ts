@@ -86,7 +86,7 @@ export const darkPalette: Palette = {
 };
 
 /** The cowrie coin looks the same in both color schemes. */
-export const coinColors = { rim: '#d97706', face: '#fbbf24', shell: '#fffbeb', line: '#b45309' } as const;
+export const coinColors = { rim: '#d97706', face: '#fbbf24', shell: '#fde68a', line: '#78350f' } as const;
 
 export function getMemberColor(palette: Palette, colorIndex: number): string {
   return palette.members[colorIndex % palette.members.length] ?? palette.members[0];

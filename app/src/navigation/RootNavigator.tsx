@@ -1,22 +1,14 @@
-import { useEffect } from 'react';
+import { lazy, Suspense, useEffect } from 'react';
 
-import { PinPrompt } from '@/features/auth/components/PinPrompt';
+import { CenteredPage } from '@/components/layout/CenteredPage';
+import { Spinner } from '@/components/ui/Spinner';
 import { signedOutScreens } from '@/features/auth/routes';
-import { usePushRegistration } from '@/features/notifications/usePushRegistration';
-import { AccountProvider } from '@/lib/session/AccountProvider';
-import { HomeProvider } from '@/lib/session/HomeProvider';
 import { useSession } from '@/lib/session/sessionStore';
-import { useHome } from '@/lib/session/useOverview';
 
-import { getSignedInScreens } from './screens';
 import { StackNavigator } from './StackNavigator';
 
-const SIGNED_IN_OVERLAY = <PinPrompt />;
-
-function SignedInNavigator() {
-  usePushRegistration();
-  return <StackNavigator screens={getSignedInScreens(useHome())} overlay={SIGNED_IN_OVERLAY} />;
-}
+// A separate chunk on the web, which a first visit does not need. On iOS and Android it is part of the bundle.
+const AccountNavigator = lazy(() => import('./AccountNavigator'));
 
 export function RootNavigator() {
   const { isRestored, session, restoreSession } = useSession();
@@ -28,10 +20,14 @@ export function RootNavigator() {
   if (!isRestored) return null;
   if (!session) return <StackNavigator screens={signedOutScreens} />;
   return (
-    <AccountProvider key={session.ownerId + session.token} session={session}>
-      <HomeProvider>
-        <SignedInNavigator />
-      </HomeProvider>
-    </AccountProvider>
+    <Suspense
+      fallback={
+        <CenteredPage>
+          <Spinner />
+        </CenteredPage>
+      }
+    >
+      <AccountNavigator session={session} />
+    </Suspense>
   );
 }

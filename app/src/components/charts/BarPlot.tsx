@@ -1,5 +1,10 @@
 import Svg from 'react-native-svg';
-import { VictoryAxis, VictoryBar, VictoryChart, VictoryGroup, VictoryStack } from 'victory-native';
+// The package root would add every chart type to the bundle, since Metro does not remove unused exports.
+import { VictoryAxis } from 'victory-native/lib/components/victory-axis';
+import { VictoryBar } from 'victory-native/lib/components/victory-bar';
+import { VictoryChart } from 'victory-native/lib/components/victory-chart';
+import { VictoryGroup } from 'victory-native/lib/components/victory-group';
+import { VictoryStack } from 'victory-native/lib/components/victory-stack';
 
 import { space } from '@/design/metrics';
 import { getTextStyle } from '@/design/textStyles';

@@ -4,9 +4,9 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { coinColors } from '@/design/palette';
 
-const SHELL_PATH = 'M24 8.5c6 0 11 9 11 18S30 39.5 24 39.5s-11-4-11-13 5-18 11-18z';
+const SHELL_PATH = 'M24 9.5c6 0 10.5 8.5 10.5 16.5S30 38.5 24 38.5 13.5 34 13.5 26 18 9.5 24 9.5z';
 const APERTURE_PATH =
-  'M24 11l1.3 4-.9 1.5 1.9 1.8-1.2 1.6 1.9 1.8-1.4 1.7 1.8 1.8-1.7 1.6 1.4 1.9-1.7 1.5.9 2-1.6 1.3L24 37l-.7-3.6-1.3-1.4 1-1.7-1.5-1.6 1.5-1.8-1.4-1.7 1.5-1.7-1.3-1.8 1.3-1.7-1-1.8 1.3-1.6-.6-1.7z';
+  'M24 10c2.5 8 2.5 20 0 28M22.5 18h2.8M25.7 20.5h3M22.5 23h3.3M25.9 25.5h3.3M22.5 28h3.2M25.5 30.5h3M22.5 33h2.6';
 
 /** The gold cowrie coin. Decorative. */
 export const Coin = memo(function Coin({ size = 20 }: { size?: number }) {
@@ -14,9 +14,9 @@ export const Coin = memo(function Coin({ size = 20 }: { size?: number }) {
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 48 48">
         <Circle cx={24} cy={24} r={22} fill={coinColors.face} stroke={coinColors.rim} strokeWidth={3.5} />
-        <G transform="rotate(35 24 24)">
-          <Path d={SHELL_PATH} fill={coinColors.shell} stroke={coinColors.rim} strokeWidth={1.2} />
-          <Path d={APERTURE_PATH} fill={coinColors.line} />
+        <G stroke={coinColors.rim} strokeWidth={1.4} strokeLinecap="round">
+          <Path d={SHELL_PATH} fill={coinColors.shell} />
+          <Path d={APERTURE_PATH} fill="none" />
         </G>
       </Svg>
     </View>

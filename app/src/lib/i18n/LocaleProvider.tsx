@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { resolveLanguage } from '@kaurimi/core/i18n/languages';
 import { type PropsWithChildren, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +16,8 @@ export function LocaleProvider({ children }: PropsWithChildren) {
   const language = resolveLanguage(i18n.language);
 
   useEffect(() => {
-    restoreLanguage()
-      .catch((error) => logError('Restoring the language', error))
+    Promise.all([restoreLanguage(), Ionicons.loadFont()])
+      .catch((error) => logError('Loading messages and fonts', error))
       .finally(() => setIsRestored(true));
   }, []);
 
