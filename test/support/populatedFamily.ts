@@ -3,8 +3,6 @@ import { createFamily, createTask, earnCoins, giveCoins, submitCompletion } from
 import { uploadPhoto } from './photos';
 import { createBill, createMarketItem } from './spending';
 
-export { createPhotoUpload } from './photos';
-
 export async function createPopulatedFamily(server) {
   return populateFamily(server, await createFamily(server, { plan: 'premium', childNames: ['Mia', 'Leo'] }));
 }

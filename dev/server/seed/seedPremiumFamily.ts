@@ -108,9 +108,9 @@ async function createOpenItems(
   { callAsParent, mia, leo, zara }: Household,
   today: string,
 ): Promise<void> {
-  const payers = [leo, zara].map(({ id }) => ({ memberId: id }));
+  const payers = [mia, leo, zara].map(({ id }) => ({ memberId: id }));
   await callAsParent(billEndpoints.create, {
-    body: { kind: 'holiday_fund', title: 'Summer trip', total: 20, recurrence: 'weekly', payers },
+    body: { kind: 'holiday_fund', title: 'Summer trip', total: 30, recurrence: 'weekly', payers },
   });
   await callAsParent(challengeEndpoints.create, {
     body: { title: 'Tidy house week', targetCount: 30, reward: 40, endDate: addDays(today, 6) },

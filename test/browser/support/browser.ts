@@ -7,6 +7,7 @@ import { afterAll, afterEach, beforeAll } from 'vitest';
 
 import { findChromium } from '../../support/findChromium';
 import { setUpTestServer } from '../../support/testServer';
+import { createStorageState } from './storageState';
 
 const ACTION_TIMEOUT_MS = 20_000;
 const SCREENSHOT_DIRECTORY = fileURLToPath(new URL('../../../test-output/screenshots', import.meta.url));
@@ -31,14 +32,6 @@ export function setUpWebServer({
       await configureServer?.(fastify, runtime);
     },
   });
-}
-
-function createStorageState(server, member) {
-  const session = JSON.stringify({ version: 1, token: member.token, ownerId: member.id });
-  return {
-    cookies: [],
-    origins: [{ origin: server.url, localStorage: [{ name: 'kaurimi.session', value: session }] }],
-  };
 }
 
 /**
