@@ -5,6 +5,7 @@ import { useIsMounted } from './useIsMounted';
 
 export interface MutationState {
   isPending: boolean;
+  isSuccess: boolean;
   error: unknown;
 }
 

@@ -12,15 +12,14 @@ interface ChipProps {
   isSelected: boolean;
   onPress(): void;
   leading?: ReactNode;
-  accessibilityLabel?: string;
 }
 
-export function Chip({ label, role, isSelected, onPress, leading, accessibilityLabel = label }: ChipProps) {
+export function Chip({ label, role, isSelected, onPress, leading }: ChipProps) {
   const styles = useStyles();
   return (
     <Touchable
       role={role}
-      label={accessibilityLabel}
+      label={label}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}

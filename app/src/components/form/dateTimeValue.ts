@@ -1,4 +1,4 @@
-export type DateTimeMode = 'date' | 'time';
+type DateTimeMode = 'date' | 'time';
 
 export interface DateTimeInputProps {
   label: string;

@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import type { ButtonProps } from '@/components/ui/Button';
 import { useLocale } from '@/lib/i18n/useLocale';
+import type { MutationState } from '@/lib/useGuardedMutation';
 
 import { ActionButtons } from './ActionButtons';
 import { Sheet } from './Sheet';
@@ -11,7 +12,8 @@ interface ConfirmSheetProps {
   title: string;
   message: string;
   confirm: ButtonProps;
-  error?: unknown;
+  /** The mutation that `confirm` starts. */
+  mutation?: MutationState;
   onClose(): void;
 }
 
@@ -19,7 +21,7 @@ export function ConfirmSheet({
   title,
   message,
   confirm,
-  error,
+  mutation,
   onClose,
   children,
 }: PropsWithChildren<ConfirmSheetProps>) {
@@ -29,9 +31,9 @@ export function ConfirmSheet({
       <AppText color="secondary">{message}</AppText>
       {children}
       <ActionButtons
-        primary={confirm}
+        primary={{ ...confirm, isLoading: mutation?.isPending }}
         secondary={{ label: t('common.cancel'), onPress: onClose }}
-        error={error}
+        error={mutation?.error}
       />
     </Sheet>
   );

@@ -4,9 +4,9 @@ import { type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SyncStatus } from '@/components/sync/SyncStatus';
 import { space } from '@/design/metrics';
 import { createStyleHook } from '@/design/theme';
-import { SyncStatus } from '@/features/sync/components/SyncStatus';
 
 import { contentStyles } from './contentStyles';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';

@@ -7,7 +7,7 @@ import { useLocale } from '@/lib/i18n/useLocale';
 
 export type TextColor = 'text' | 'secondary' | 'muted' | 'onSolid' | 'accent' | 'good' | 'warning' | 'danger';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: TextColor;
   /** For text on a tinted background. Overrides `color`. */

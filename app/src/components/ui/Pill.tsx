@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { getToneSurface } from './toneSurface';
 
-interface PillProps {
+export interface PillProps {
   label: string;
   tone?: Tone;
   icon?: IconName;

@@ -1,16 +1,15 @@
 import { type Allowance, allowanceEndpoints, type AllowanceTerms } from '@kaurimi/core/api/allowances';
-import { coinsSchema } from '@kaurimi/core/api/fields';
-import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
 import { useWatch } from 'react-hook-form';
 
+import { coinsInputSchema } from '@/components/form/coinInputSchemas';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-const formSchema = allowanceEndpoints.save.body.extend({ amount: createIntegerInputSchema(coinsSchema) });
+const formSchema = allowanceEndpoints.save.body.extend({ amount: coinsInputSchema });
 
 export function useAllowanceForm(memberId: string, allowance: Allowance | undefined) {
   const { formatNumber } = useLocale();

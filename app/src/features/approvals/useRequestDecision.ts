@@ -1,6 +1,6 @@
 import { type ApprovalOptions, type ApprovalRequest, requestEndpoints } from '@kaurimi/core/api/requests';
 
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useAccountScope } from '@/lib/session/accountScope';

@@ -6,10 +6,9 @@ import { getCalendars, getLocales } from 'expo-localization';
 import type { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
-
-import { useServerCall } from './useServerCall';
 
 const DEFAULT_COIN_RATE = '10';
 const DEFAULT_CURRENCY_CODES: Record<Language, string> = { en: 'USD', fr: 'EUR', hi: 'INR', bn: 'BDT' };

@@ -13,10 +13,11 @@ export function usePayerFields({ control }: BillFormMethods) {
   const [total, payers] = useWatch({ control, name: ['total', 'payers'] });
   const validSplit = splitSchema.safeParse({ total, payers }).data;
 
-  function togglePayer(memberId: string): void {
-    const index = fields.findIndex((field) => field.memberId === memberId);
-    if (index === -1) append({ memberId, weight: EQUAL_WEIGHT }, { shouldFocus: false });
-    else remove(index);
+  /** `memberIds` differs from the current payers by one member. */
+  function selectPayers(memberIds: string[]): void {
+    const addedId = memberIds.find((memberId) => !fields.some((field) => field.memberId === memberId));
+    if (addedId) append({ memberId: addedId, weight: EQUAL_WEIGHT }, { shouldFocus: false });
+    else remove(fields.findIndex((field) => !memberIds.includes(field.memberId)));
   }
 
   function changeSplitMode(usesWeights: boolean): void {
@@ -30,7 +31,7 @@ export function usePayerFields({ control }: BillFormMethods) {
     /** In the order of `fields`. Empty until the total and every weight are valid. */
     shares: validSplit ? splitBill(validSplit.total, validSplit.payers) : [],
     error: errors.payers?.root?.message ?? errors.payers?.message,
-    togglePayer,
+    selectPayers,
     changeSplitMode,
   };
 }

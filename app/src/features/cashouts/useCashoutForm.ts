@@ -1,17 +1,16 @@
 import { cashoutEndpoints } from '@kaurimi/core/api/cashouts';
-import { coinsSchema } from '@kaurimi/core/api/fields';
-import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
 import { randomUUID } from 'expo-crypto';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
+import { coinsInputSchema } from '@/components/form/coinInputSchemas';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useSubmitAction } from '@/lib/queue/useActionQueue';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
-const formSchema = z.object({ coins: createIntegerInputSchema(coinsSchema) });
+const formSchema = z.object({ coins: coinsInputSchema });
 
 export function useCashoutForm(memberId: string) {
   const { t } = useLocale();

@@ -1,8 +1,8 @@
 import { cashoutEndpoints } from '@kaurimi/core/api/cashouts';
 
-import { excludeSyncedRecords } from '@/features/spending/excludeSyncedRecords';
 import type { HeldRequest } from '@/features/spending/types';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { excludeSyncedRecords } from '@/lib/queue/excludeSyncedRecords';
 import { useUnsyncedInputs } from '@/lib/queue/useActionQueue';
 import { useOverview } from '@/lib/session/useOverview';
 

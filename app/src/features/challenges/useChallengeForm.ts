@@ -1,11 +1,12 @@
 import { challengeEndpoints, type NewChallenge, targetCountSchema } from '@kaurimi/core/api/challenges';
-import { dateSchema, rewardSchema, titleSchema } from '@kaurimi/core/api/fields';
+import { dateSchema, titleSchema } from '@kaurimi/core/api/fields';
 import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
 import { createIssueMessage } from '@kaurimi/core/i18n/describeIssue';
 import { addDays, type CalendarDate } from '@kaurimi/core/rules/calendar';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
+import { rewardInputSchema } from '@/components/form/coinInputSchemas';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useSubmitAction } from '@/lib/queue/useActionQueue';
@@ -19,7 +20,7 @@ function createFormSchema(today: CalendarDate) {
   return z.object({
     title: titleSchema,
     targetCount: createIntegerInputSchema(targetCountSchema),
-    reward: createIntegerInputSchema(rewardSchema),
+    reward: rewardInputSchema,
     endDate: dateSchema.refine(
       (date) => date >= today,
       createIssueMessage('challenges.refusals.endDateInPast'),

@@ -5,11 +5,13 @@ import {
   iconSchema,
   titleSchema,
 } from '@kaurimi/core/api/fields';
-import { createDecimalInputSchema, createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
+import { createDecimalInputSchema } from '@kaurimi/core/api/typedFields';
 import type { Language } from '@kaurimi/core/i18n/languages';
 import { MAX_BALANCE } from '@kaurimi/core/rules/limits';
 import { convertMoneyToCoins } from '@kaurimi/core/rules/money';
 import { z } from 'zod';
+
+import { coinsInputSchema } from '@/components/form/coinInputSchemas';
 
 export type TargetUnit = 'coins' | 'money';
 
@@ -21,7 +23,7 @@ export function createTargetSchema(
   coinRateScaled: number,
   language: Language,
 ): z.ZodType<number, string> {
-  if (unit === 'coins') return createIntegerInputSchema(coinsSchema);
+  if (unit === 'coins') return coinsInputSchema;
   return createDecimalInputSchema(priceSchema, language)
     .transform((price) => convertMoneyToCoins(price, coinRateScaled))
     .pipe(coinsSchema);

@@ -73,7 +73,7 @@ export function useGoalForm(goal: Goal | undefined, ownerId: string) {
       : submitAction(goalEndpoints.create, { body: { ...fields, id: goalId, memberId, isStarred } }, options);
   }
 
-  const saving = useGuardedMutation({
+  const submission = useGuardedMutation({
     mutationFn: submitGoal,
     onSuccess: () =>
       goal ? navigation.goBack() : navigation.dispatch(StackActions.replace('Goal', { goalId })),
@@ -87,8 +87,8 @@ export function useGoalForm(goal: Goal | undefined, ownerId: string) {
     targetUnit,
     targetCoins,
     changeTargetUnit,
-    saving,
-    submitForm: form.handleSubmit((values) => saving.mutate(values)),
+    submission,
+    submitForm: form.handleSubmit((values) => submission.mutate(values)),
   };
 }
 

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
-import { pickLibraryPhoto } from '@/lib/photos/preparePhoto';
 import type { LocalPhoto } from '@/lib/photos/types';
 import { useDraftPhoto } from '@/lib/photos/useDraftPhoto';
-import { useGuardedMutation } from '@/lib/useGuardedMutation';
+import { useLibraryPicker } from '@/lib/photos/useLibraryPicker';
 
 /** The photo of a goal form. `newPhoto` is undefined while unchanged, and null once the photo is removed. */
 export function useGoalPhoto() {
@@ -16,10 +15,6 @@ export function useGoalPhoto() {
     draft.setPhoto(photo);
   }
 
-  const picking = useGuardedMutation({
-    mutationFn: () => pickLibraryPhoto({ isSquare: true }),
-    onSuccess: (photo) => photo && changePhoto(photo),
-    isRepeatable: true,
-  });
-  return { newPhoto, picking, removePhoto: () => changePhoto(null), releasePhoto: draft.releasePhoto };
+  const picker = useLibraryPicker(changePhoto, { isSquare: true });
+  return { newPhoto, picker, removePhoto: () => changePhoto(null), releasePhoto: draft.releasePhoto };
 }

@@ -1,12 +1,9 @@
 import type { Goal } from '@kaurimi/core/api/goals';
-import type { ComponentProps } from 'react';
 
-import type { Pill } from '@/components/ui/Pill';
+import type { PillProps } from '@/components/ui/Pill';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import { useGoalStar } from './useGoalStar';
-
-type PillProps = ComponentProps<typeof Pill>;
 
 /** Lists the statuses of `goal` as `memberId` sees it. */
 export function useGoalPills(goal: Goal, memberId: string): PillProps[] {

@@ -1,11 +1,5 @@
 import type { Translate } from '@kaurimi/core/i18n/options';
 import { type CalendarDate, countDaysBetween } from '@kaurimi/core/rules/calendar';
-import { getPeriodRange } from '@kaurimi/core/rules/leaderboardPeriod';
-
-import { useLocale } from '@/lib/i18n/useLocale';
-import { useOverview } from '@/lib/session/useOverview';
-
-import type { PeriodSelection } from './periodParams';
 
 export function formatPlace(place: number, t: Translate): string {
   return t('leaderboard.place', { count: place, ordinal: true });
@@ -15,20 +9,4 @@ export function formatPlace(place: number, t: Translate): string {
 export function formatTimeLeft(endDate: CalendarDate, today: CalendarDate, t: Translate): string {
   const count = countDaysBetween(today, endDate) + 1;
   return count === 1 ? t('leaderboard.lastDay') : t('leaderboard.daysLeft', { count });
-}
-
-/** Returns a function that names a period: "This week", "Feb 1 – Feb 7" or "January 2027". */
-export function usePeriodFormatter() {
-  const { t, formatDate } = useLocale();
-  const { today } = useOverview();
-  return function formatPeriod({ period, date }: PeriodSelection): string {
-    const { startDate, endDate } = getPeriodRange(period, date);
-    if (startDate <= today && today <= endDate) return t(`leaderboard.currentPeriod.${period}`);
-    if (period === 'month') return formatDate(startDate, 'monthYear');
-    const isCurrentYear = endDate.slice(0, 4) === today.slice(0, 4);
-    return t('leaderboard.dateRange', {
-      start: formatDate(startDate, isCurrentYear ? 'dayMonthShort' : 'dayMonth'),
-      end: formatDate(endDate, isCurrentYear ? 'dayMonthShort' : 'fullDate'),
-    });
-  };
 }

@@ -19,12 +19,12 @@ const VIEW_PERIODS: Record<LeaderboardView, readonly LeaderboardPeriod[]> = {
 export function useBoardSelection() {
   const date = useLastBoardDate();
   const weekQuery = useLeaderboard({ period: 'week', date });
-  const [chosenView, setView] = useState<LeaderboardView | null>(null);
-  const [chosenPeriod, setPeriod] = useState<LeaderboardPeriod>('week');
+  const [selectedView, setView] = useState<LeaderboardView | null>(null);
+  const [selectedPeriod, setPeriod] = useState<LeaderboardPeriod>('week');
 
   const { views = [], defaultView = 'coins' } = weekQuery.data ?? {};
-  const view = chosenView && views.includes(chosenView) ? chosenView : defaultView;
+  const view = selectedView && views.includes(selectedView) ? selectedView : defaultView;
   const periods = VIEW_PERIODS[view];
-  const period = periods.includes(chosenPeriod) ? chosenPeriod : 'week';
+  const period = periods.includes(selectedPeriod) ? selectedPeriod : 'week';
   return { weekQuery, views, view, setView, periods, selection: { period, date }, setPeriod };
 }

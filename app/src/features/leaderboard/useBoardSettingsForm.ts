@@ -2,7 +2,7 @@ import { leaderboardEndpoints, type LeaderboardSettings } from '@kaurimi/core/ap
 import { listAvailableViews } from '@kaurimi/core/rules/leaderboardViews';
 import { useState } from 'react';
 
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useProfiles } from '@/lib/session/useOverview';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -36,12 +36,12 @@ export function useBoardSettingsForm(settings: LeaderboardSettings) {
     isOnBoard: memberSettings.find(({ memberId }) => memberId === profile.id)?.isOnBoard ?? false,
   }));
   const views = listAvailableViews(members.filter(({ isOnBoard }) => isOnBoard));
-  const chosenView = viewChange === undefined ? settings.defaultView : viewChange;
+  const selectedView = viewChange === undefined ? settings.defaultView : viewChange;
   return {
     members,
     setIsOnBoard,
     views,
-    defaultView: views.find((view) => view === chosenView) ?? null,
+    defaultView: views.find((view) => view === selectedView) ?? null,
     setDefaultView,
     isDirty: viewChange !== undefined || memberChanges.length > 0,
     mutation,

@@ -1,4 +1,3 @@
-import { coinsSchema } from '@kaurimi/core/api/fields';
 import {
   DEFAULT_MARKET_ICON,
   marketEndpoints,
@@ -10,6 +9,7 @@ import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
 import { randomUUID } from 'expo-crypto';
 import type { z } from 'zod';
 
+import { coinsInputSchema } from '@/components/form/coinInputSchemas';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useActionQueue, useSubmitAction } from '@/lib/queue/useActionQueue';
@@ -17,7 +17,7 @@ import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const formSchema = marketItemFieldsSchema.extend({
-  price: createIntegerInputSchema(coinsSchema),
+  price: coinsInputSchema,
   stock: createIntegerInputSchema(stockSchema),
 });
 
@@ -39,7 +39,7 @@ export function useMarketItemForm(item: MarketItem | undefined) {
     const options = { label: t('market.form.saveAction', { name: values.name }) };
     if (!item)
       return submitAction(marketEndpoints.create, { body: { ...values, id: randomUUID() } }, options);
-    // Sending an unedited stock would put back units that were bought while the form was open.
+    // Sending an unedited stock would restore units that were bought while the form was open.
     const body = { ...values, stock: dirtyFields.stock ? values.stock : undefined };
     return submitAction(marketEndpoints.update, { params: { id: item.id }, body }, options);
   }

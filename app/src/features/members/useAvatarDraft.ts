@@ -1,27 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { deletePhotoFile } from '@/lib/photos/photoFiles';
-import { pickLibraryPhoto } from '@/lib/photos/preparePhoto';
-import type { LocalPhoto } from '@/lib/photos/types';
+import { useDraftPhoto } from '@/lib/photos/useDraftPhoto';
+import { useLibraryPicker } from '@/lib/photos/useLibraryPicker';
 import { useAccountScope } from '@/lib/session/accountScope';
-import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 /** A form's unsaved avatar. `savedUrl` is the member's current avatar on the server. */
 export function useAvatarDraft(savedUrl: string | null) {
   const { api } = useAccountScope();
-  const [pickedPhoto, setPickedPhoto] = useState<LocalPhoto | null>(null);
+  const { photo: pickedPhoto, setPhoto: setPickedPhoto } = useDraftPhoto();
   const [isSavedPhotoRemoved, setIsSavedPhotoRemoved] = useState(false);
-  const picker = useGuardedMutation({
-    mutationFn: () => pickLibraryPhoto({ isSquare: true }),
-    onSuccess(photo) {
-      if (photo) setPickedPhoto(photo);
-    },
-    isRepeatable: true,
-  });
-
-  useEffect(() => {
-    if (pickedPhoto) return () => deletePhotoFile(pickedPhoto);
-  }, [pickedPhoto]);
+  const picker = useLibraryPicker(setPickedPhoto, { isSquare: true });
 
   function removePhoto(): void {
     setPickedPhoto(null);

@@ -1,7 +1,7 @@
 import { memberEndpoints } from '@kaurimi/core/api/members';
 import { StackActions } from '@react-navigation/native';
 
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

@@ -1,9 +1,9 @@
 import { notificationEndpoints } from '@kaurimi/core/api/notifications';
 import { create } from 'zustand';
 
-import { DEVICE_PLATFORM } from '@/features/auth/devicePlatform';
 import type { ApiClient } from '@/lib/api/apiClient';
 import { UnreachableError } from '@/lib/api/errors';
+import { DEVICE_PLATFORM } from '@/lib/devicePlatform';
 import { logError } from '@/lib/log';
 import type { PushService } from '@/services/types';
 

@@ -1,8 +1,8 @@
 import type { Plan } from '@kaurimi/core/api/family';
 import { planEndpoints } from '@kaurimi/core/api/plan';
 
-import { requestPinUnlock } from '@/features/auth/pinPromptStore';
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
+import { requestPinUnlock } from '@/lib/session/pinPromptStore';
 import { useFamily } from '@/lib/session/useOverview';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import type { BillingService } from '@/services/types';

@@ -11,7 +11,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';

@@ -1,6 +1,6 @@
 import type { deletionEndpoints } from '@kaurimi/core/api/deletion';
 
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useAccountScope } from '@/lib/session/accountScope';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 

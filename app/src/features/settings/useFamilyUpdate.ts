@@ -1,7 +1,7 @@
 import type { EndpointInput } from '@kaurimi/core/api/endpoint';
 import { settingsEndpoints } from '@kaurimi/core/api/settings';
 
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

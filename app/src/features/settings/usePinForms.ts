@@ -3,7 +3,7 @@ import { createIssueMessage } from '@kaurimi/core/i18n/describeIssue';
 import { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 const { changePin, resetPin, sendPinResetCode } = settingsEndpoints;

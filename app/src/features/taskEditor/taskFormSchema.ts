@@ -1,15 +1,10 @@
-import {
-  createTextSchema,
-  dateSchema,
-  iconSchema,
-  rewardSchema,
-  titleSchema,
-} from '@kaurimi/core/api/fields';
-import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
+import { createTextSchema, dateSchema, iconSchema, titleSchema } from '@kaurimi/core/api/fields';
 import { createIssueMessage } from '@kaurimi/core/i18n/describeIssue';
 import { MAX_TITLE_LENGTH } from '@kaurimi/core/rules/limits';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
+
+import { rewardInputSchema } from '@/components/form/coinInputSchemas';
 
 const MIN_ROTATION_MEMBERS = 2;
 
@@ -23,8 +18,6 @@ export type RepeatMode = (typeof REPEAT_MODES)[number];
 export function isDailyMode(repeat: RepeatMode): repeat is 'daily' | 'weekdays' {
   return repeat === 'daily' || repeat === 'weekdays';
 }
-
-export const rewardInputSchema = createIntegerInputSchema(rewardSchema);
 
 export const taskFormSchema = z
   .object({

@@ -10,13 +10,12 @@ import {
 } from '@kaurimi/core/rules/starterTasks';
 import { useState } from 'react';
 
+import { useUnsyncedTasks } from '@/features/tasks/useUnsyncedTasks';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useSubmitAction } from '@/lib/queue/useActionQueue';
 import { useOverview } from '@/lib/session/useOverview';
+import { toggleItem } from '@/lib/toggleItem';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
-
-import { toggleItem } from './toggleItem';
-import { useUnsyncedNewTasks } from './useUnsyncedNewTasks';
 
 export interface StarterOption extends StarterTask {
   title: string;
@@ -35,7 +34,7 @@ export function useStarterTasks(member: MemberProfile, onAdded: () => void) {
   const { t } = useLocale();
   const submitAction = useSubmitAction();
   const { tasks, today } = useOverview();
-  const existingTasks = [...tasks, ...useUnsyncedNewTasks()];
+  const existingTasks = [...tasks, ...useUnsyncedTasks()];
   const [ageGroup, setAgeGroup] = useState(getAgeGroup(member.birthday, today));
   const [selectedKeys, setSelectedKeys] = useState(listPreselectedKeys(ageGroup));
   const [rewardMultiplier, setRewardMultiplier] = useState(1);

@@ -24,7 +24,7 @@ export function useTaskForm(task: Task | undefined) {
     task ? convertTaskToValues(task, timeZone) : buildNewTaskValues(profiles),
   );
 
-  const saving = useGuardedMutation({
+  const submission = useGuardedMutation({
     async mutationFn(values: TaskFormOutput) {
       const body = convertValuesToTask(values, today, timeZone);
       const label = t(task ? 'taskEditor.queued.update' : 'taskEditor.queued.create', { title: body.title });
@@ -47,8 +47,8 @@ export function useTaskForm(task: Task | undefined) {
 
   return {
     form,
-    saving,
+    submission,
     deletion,
-    submitForm: form.handleSubmit((values) => saving.mutate(values)),
+    submitForm: form.handleSubmit((values) => submission.mutate(values)),
   };
 }

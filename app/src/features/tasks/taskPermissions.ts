@@ -27,3 +27,12 @@ export function getCancellableRequestId(task: Task, memberId: string): string | 
   const isPending = task.status === 'done' || task.status === 'proposed';
   return isPending && getTaskOwnerId(task) === memberId ? task.requestId : null;
 }
+
+export function isCompletedTask({ status }: Task): boolean {
+  return status === 'done' || status === 'approved';
+}
+
+/** True for the member's own and open-to-all tasks of the current occurrence, completed ones included. */
+export function isCurrentTaskOf(task: Task, memberId: string): boolean {
+  return isAvailableTo(task, memberId) && (isActionableStatus(task.status) || isCompletedTask(task));
+}

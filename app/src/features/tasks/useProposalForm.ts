@@ -1,9 +1,9 @@
-import { iconSchema, rewardSchema } from '@kaurimi/core/api/fields';
+import { iconSchema } from '@kaurimi/core/api/fields';
 import { taskEndpoints } from '@kaurimi/core/api/tasks';
-import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { rewardInputSchema } from '@/components/form/coinInputSchemas';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useSubmitAction } from '@/lib/queue/useActionQueue';
@@ -11,7 +11,7 @@ import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const formSchema = taskEndpoints.propose.body.extend({
-  reward: createIntegerInputSchema(rewardSchema),
+  reward: rewardInputSchema,
   icon: iconSchema,
 });
 

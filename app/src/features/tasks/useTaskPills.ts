@@ -1,15 +1,12 @@
 import { isActionableStatus } from '@kaurimi/core/api/tasks';
 import type { CalendarDate } from '@kaurimi/core/rules/calendar';
-import type { ComponentProps } from 'react';
 
-import type { Pill } from '@/components/ui/Pill';
+import type { PillProps } from '@/components/ui/Pill';
 import { type Locale, useLocale } from '@/lib/i18n/useLocale';
 import { useFamily, useViewer } from '@/lib/session/useOverview';
 
 import type { LocalTask } from './localTask';
 import { formatDueTime } from './taskText';
-
-type PillProps = ComponentProps<typeof Pill>;
 
 function getStatusPill(task: LocalTask, viewerId: string, { t, formatDate }: Locale): PillProps | null {
   switch (task.status) {

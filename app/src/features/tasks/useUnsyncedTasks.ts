@@ -2,7 +2,7 @@ import { type NewTask, taskEndpoints } from '@kaurimi/core/api/tasks';
 
 import { useUnsyncedInputs } from '@/lib/queue/useActionQueue';
 
-export type UnsyncedTask = Pick<NewTask, 'title' | 'reward' | 'icon'>;
+export type UnsyncedTask = Pick<NewTask, 'title' | 'reward' | 'icon' | 'assigneeId'>;
 
 /** Tasks and proposals that were created on this device and have not reached the server. */
 export function useUnsyncedTasks(): UnsyncedTask[] {

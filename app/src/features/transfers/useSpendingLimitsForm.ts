@@ -3,7 +3,7 @@ import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
 import { z } from 'zod';
 
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

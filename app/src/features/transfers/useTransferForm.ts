@@ -1,11 +1,11 @@
-import { coinsSchema, noteSchema } from '@kaurimi/core/api/fields';
+import { noteSchema } from '@kaurimi/core/api/fields';
 import type { MemberProfile } from '@kaurimi/core/api/members';
 import { type Transfer, transferEndpoints } from '@kaurimi/core/api/transfers';
-import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
 import { createIssueMessage } from '@kaurimi/core/i18n/describeIssue';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
+import { coinsInputSchema } from '@/components/form/coinInputSchemas';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useSubmitAction } from '@/lib/queue/useActionQueue';
@@ -13,7 +13,7 @@ import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 const formSchema = z.object({
   recipientId: z.string().refine((id) => id !== '', createIssueMessage('transfers.send.recipientRequired')),
-  coins: createIntegerInputSchema(coinsSchema),
+  coins: coinsInputSchema,
   note: noteSchema,
 });
 

@@ -117,9 +117,9 @@ export class ApiClient {
     const isSuccess = response.status < 300;
     const parsedBody = (isSuccess ? responseSchema : refusalBodySchema)?.safeParse(response.data);
     // A proxy's error page or a captive portal is not a reply from the server.
-    const isForeignReply =
+    const isUnrecognizedResponse =
       parsedBody?.success === false || String(response.headers['content-type']).includes('text/html');
-    if (isForeignReply)
+    if (isUnrecognizedResponse)
       this.throwUnreachable(`${method} ${path} received an unrecognized body with status=${response.status}`);
 
     this.connectivity.setState({ isReachable: true });

@@ -5,9 +5,9 @@ import { Controller } from 'react-hook-form';
 import { ChoiceGroup } from '@/components/form/ChoiceGroup';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { TextField } from '@/components/form/TextField';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -19,7 +19,6 @@ export function AllowanceForm({ member, allowance }: { member: Member; allowance
   const { t } = useLocale();
   const { form, update, submitForm, terms } = useAllowanceForm(member.id, allowance);
   const { control } = form;
-  const saveAction = { label: t('common.save'), onPress: submitForm, isLoading: update.isPending };
   const periodChoices = allowancePeriodSchema.options.map((value) => ({
     value,
     label: t(`allowances.form.${value}`),
@@ -28,7 +27,7 @@ export function AllowanceForm({ member, allowance }: { member: Member; allowance
     <ScreenFrame
       title={t('allowances.form.title')}
       subtitle={member.name}
-      footer={<ActionButtons primary={saveAction} error={update.error} />}
+      footer={<SubmitButtons label={t('common.save')} onPress={submitForm} mutation={update} />}
     >
       <Card>
         <TextField control={control} name="amount" label={t('allowances.form.amount')} inputMode="numeric" />

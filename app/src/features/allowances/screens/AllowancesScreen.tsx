@@ -1,12 +1,13 @@
 import { allowanceEndpoints } from '@kaurimi/core/api/allowances';
 
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { SavingsUnavailable } from '@/features/savings/components/SavingsUnavailable';
 import { useApiQuery } from '@/lib/api/useApiQuery';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useProfiles, useViewer } from '@/lib/session/useOverview';
+import { sortEarnersFirst } from '@/lib/sortEarnersFirst';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { AllowanceCard } from '../components/AllowanceCard';
@@ -18,10 +19,8 @@ export function AllowancesScreen() {
   const profiles = useProfiles();
   const query = useApiQuery(allowanceEndpoints.list, {}, { enabled: hasParentRights });
   const title = t('navigation.links.Allowances');
-  if (!hasParentRights) return <SavingsUnavailable title={title} />;
+  if (!hasParentRights) return <UnavailableFrame title={title} />;
 
-  const earners = profiles.filter(({ role }) => role !== 'parent');
-  const parents = profiles.filter(({ role }) => role === 'parent');
   return (
     <ScreenFrame title={title} subtitle={t('allowances.subtitle')}>
       {profiles.length === 1 && (
@@ -34,7 +33,7 @@ export function AllowancesScreen() {
       )}
       <QueryBoundary query={query}>
         {({ items }) =>
-          [...earners, ...parents].map((member) => (
+          sortEarnersFirst(profiles).map((member) => (
             <AllowanceCard
               key={member.id}
               member={member}

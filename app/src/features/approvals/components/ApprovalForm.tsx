@@ -1,13 +1,13 @@
-import { noteSchema, rewardSchema, titleSchema } from '@kaurimi/core/api/fields';
+import { noteSchema, titleSchema } from '@kaurimi/core/api/fields';
 import type { Member } from '@kaurimi/core/api/members';
 import type { ApprovalRequest } from '@kaurimi/core/api/requests';
-import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
+import { rewardInputSchema } from '@/components/form/coinInputSchemas';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily } from '@/lib/session/useOverview';
 
@@ -15,7 +15,6 @@ import { useRequestDecision } from '../useRequestDecision';
 import type { RetainRequest } from '../useRetainedRequests';
 import { ApprovalPreview } from './ApprovalPreview';
 
-const rewardInputSchema = createIntegerInputSchema(rewardSchema);
 const formSchema = z.object({ title: titleSchema, coins: rewardInputSchema, note: noteSchema }).partial();
 
 /** Returns only the fields that an approval of this request type can change. */
@@ -58,16 +57,13 @@ export function ApprovalForm({ request, member, onDecided, onReject }: ApprovalF
       {'note' in defaultValues && (
         <TextField control={control} name="note" label={t('approvals.sheet.praise')} />
       )}
-      <ActionButtons
-        primary={{
-          label: t('approvals.actions.approve'),
-          variant: 'good',
-          icon: 'checkmark',
-          isLoading: pinApproval.isPending,
-          onPress: handleSubmit((options) => approveRequest(options)),
-        }}
+      <SubmitButtons
+        label={t('approvals.actions.approve')}
+        variant="good"
+        icon="checkmark"
+        onPress={handleSubmit((options) => approveRequest(options))}
+        mutation={pinApproval}
         secondary={{ label: t('approvals.sheet.startRejection'), onPress: onReject }}
-        error={pinApproval.error}
       />
     </>
   );

@@ -1,8 +1,8 @@
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 export function DecisionStatus({ isApproved, isUnsynced }: { isApproved: boolean; isUnsynced: boolean }) {

@@ -1,7 +1,7 @@
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { useUnsyncedNewTasks } from '@/features/taskEditor/useUnsyncedNewTasks';
+import { useUnsyncedTasks } from '@/features/tasks/useUnsyncedTasks';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -13,7 +13,7 @@ export function EmptyQueueCard() {
   const { t } = useLocale();
   const navigation = useAppNavigation();
   const { members, tasks } = useOverview();
-  const taskCount = tasks.length + useUnsyncedNewTasks().length;
+  const taskCount = tasks.length + useUnsyncedTasks().length;
   const hasOtherMember = members.length > 1;
   const hasChild = members.some(({ role }) => role === 'child');
   // Finished one-time tasks leave `tasks`, but their rewards stay earned.

@@ -3,10 +3,10 @@ import { memo } from 'react';
 
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily, useProfile } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';

@@ -20,13 +20,8 @@ export function UndoSheet({ request, onClose }: { request: ApprovalRequest; onCl
     <ConfirmSheet
       title={t('approvals.undo.title', { title })}
       message={t('approvals.undo.message', { name, count: request.paidCoins ?? request.coins })}
-      confirm={{
-        label: t('approvals.undo.confirm'),
-        variant: 'danger',
-        isLoading: undo.isPending,
-        onPress: undo.mutate,
-      }}
-      error={undo.error}
+      confirm={{ label: t('approvals.undo.confirm'), variant: 'danger', onPress: undo.mutate }}
+      mutation={undo}
       onClose={onClose}
     />
   );

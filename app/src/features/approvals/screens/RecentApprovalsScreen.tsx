@@ -3,9 +3,9 @@ import { rewardEndpoints } from '@kaurimi/core/api/rewards';
 import { useState } from 'react';
 
 import { ListFrame } from '@/components/layout/ListFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryBoundary';
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
 import { useApiQuery } from '@/lib/api/useApiQuery';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';

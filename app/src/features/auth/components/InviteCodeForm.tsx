@@ -1,8 +1,8 @@
 import { authEndpoints } from '@kaurimi/core/api/auth';
 
 import { CodeField } from '@/components/form/CodeField';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -16,12 +16,7 @@ export function InviteCodeForm({ joinFamily }: { joinFamily(inviteCode: string):
   return (
     <ScreenFrame
       title={t('auth.join.title')}
-      footer={
-        <ActionButtons
-          primary={{ label: t('auth.join.submit'), onPress: submitForm, isLoading: join.isPending }}
-          error={join.error}
-        />
-      }
+      footer={<SubmitButtons label={t('auth.join.submit')} onPress={submitForm} mutation={join} />}
     >
       <Card title={t('auth.join.heading')} description={t('auth.join.explanation')}>
         <CodeField

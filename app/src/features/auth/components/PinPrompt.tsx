@@ -3,15 +3,14 @@ import { familyEndpoints } from '@kaurimi/core/api/family';
 import { useEffect } from 'react';
 
 import { CodeField } from '@/components/form/CodeField';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { Sheet } from '@/components/layout/Sheet';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useAccountScope } from '@/lib/session/accountScope';
+import { cancelPinRequests, completePinRequests, usePinPromptStore } from '@/lib/session/pinPromptStore';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-
-import { cancelPinRequests, completePinRequests, usePinPromptStore } from '../pinPromptStore';
 
 function PinForm() {
   const { t } = useLocale();
@@ -43,10 +42,11 @@ function PinForm() {
         autoFocus
         onSubmitEditing={() => submitForm()}
       />
-      <ActionButtons
-        primary={{ label: t('auth.pin.submit'), onPress: submitForm, isLoading: unlock.isPending }}
+      <SubmitButtons
+        label={t('auth.pin.submit')}
+        onPress={submitForm}
+        mutation={unlock}
         secondary={{ label: t('auth.pin.forgot'), onPress: openPinReset }}
-        error={unlock.error}
       />
     </>
   );

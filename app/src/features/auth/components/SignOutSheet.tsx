@@ -27,13 +27,8 @@ export function SignOutSheet({ onClose }: { onClose(): void }) {
     <ConfirmSheet
       title={t('auth.signOut.title')}
       message={t(user || overview?.viewer.userId ? 'auth.signOut.withEmail' : 'auth.signOut.withoutEmail')}
-      confirm={{
-        label: t('auth.signOut.action'),
-        variant: 'danger',
-        onPress: signOut.mutate,
-        isLoading: signOut.isPending,
-      }}
-      error={signOut.error}
+      confirm={{ label: t('auth.signOut.action'), variant: 'danger', onPress: signOut.mutate }}
+      mutation={signOut}
       onClose={onClose}
     >
       {unsyncedActions.length > 0 && (

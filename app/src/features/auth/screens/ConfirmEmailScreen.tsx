@@ -2,11 +2,11 @@ import { authEndpoints } from '@kaurimi/core/api/auth';
 import { useState } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import { EmailCodeFlow } from '../components/EmailCodeFlow';
 import { SignOutSheet } from '../components/SignOutSheet';
-import { useServerCall } from '../useServerCall';
 
 export function ConfirmEmailScreen() {
   const { t } = useLocale();

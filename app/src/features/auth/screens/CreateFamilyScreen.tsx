@@ -1,35 +1,27 @@
-import { useWatch } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 
 import { CodeField } from '@/components/form/CodeField';
+import { CoinRateFields } from '@/components/form/CoinRateFields';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { TextField } from '@/components/form/TextField';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import { AccountLanguageChoice } from '../components/AccountLanguageChoice';
-import { CoinRatePreview } from '../components/CoinRatePreview';
 import { useCreateFamilyForm } from '../useCreateFamilyForm';
 
 export function CreateFamilyScreen() {
   const { t } = useLocale();
   const { form, creation, submitForm } = useCreateFamilyForm();
   const { control } = form;
-  const [coinRateText, currencyText] = useWatch({ control, name: ['coinRate', 'currencyCode'] });
   return (
     <ScreenFrame
       title={t('auth.createFamily.title')}
       subtitle={t('auth.createFamily.subtitle')}
       footer={
-        <ActionButtons
-          primary={{
-            label: t('auth.createFamily.submit'),
-            onPress: submitForm,
-            isLoading: creation.isPending,
-          }}
-          error={creation.error}
-        />
+        <SubmitButtons label={t('auth.createFamily.submit')} onPress={submitForm} mutation={creation} />
       }
     >
       <Card overline={t('auth.createFamily.step', { number: 1 })} title={t('auth.createFamily.aboutHeading')}>
@@ -44,20 +36,9 @@ export function CreateFamilyScreen() {
         <AccountLanguageChoice />
       </Card>
       <Card overline={t('auth.createFamily.step', { number: 2 })} title={t('auth.createFamily.coinsHeading')}>
-        <TextField
-          control={control}
-          name="currencyCode"
-          label={t('auth.createFamily.currency')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <TextField
-          control={control}
-          name="coinRate"
-          label={t('auth.createFamily.coinRate')}
-          inputMode="decimal"
-        />
-        <CoinRatePreview coinRateText={coinRateText} currencyText={currencyText} />
+        <FormProvider {...form}>
+          <CoinRateFields />
+        </FormProvider>
       </Card>
       <Card overline={t('auth.createFamily.step', { number: 3 })} title={t('auth.createFamily.pinHeading')}>
         <CodeField

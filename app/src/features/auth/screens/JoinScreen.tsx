@@ -1,10 +1,10 @@
 import { authEndpoints } from '@kaurimi/core/api/auth';
 
+import { useServerCall } from '@/lib/api/useServerCall';
+import { DEVICE_PLATFORM } from '@/lib/devicePlatform';
 import { useSession } from '@/lib/session/sessionStore';
 
 import { InviteCodeForm } from '../components/InviteCodeForm';
-import { DEVICE_PLATFORM } from '../devicePlatform';
-import { useServerCall } from '../useServerCall';
 
 /** For a device that is signed out. */
 export function JoinScreen() {

@@ -1,10 +1,10 @@
 import { authEndpoints } from '@kaurimi/core/api/auth';
 
+import { DEVICE_PLATFORM } from '@/lib/devicePlatform';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useSession } from '@/lib/session/sessionStore';
 
 import { EmailCodeFlow } from '../components/EmailCodeFlow';
-import { DEVICE_PLATFORM } from '../devicePlatform';
 
 export function SignInScreen() {
   const { t } = useLocale();

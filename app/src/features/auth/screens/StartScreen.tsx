@@ -1,9 +1,9 @@
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Separator } from '@/components/ui/Separator';
+import { SettingsButton } from '@/features/settings/components/SettingsButton';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useHome } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -13,17 +13,7 @@ export function StartScreen() {
   const { user } = useHome();
   const navigation = useAppNavigation();
   return (
-    <ScreenFrame
-      title={t('auth.start.title')}
-      subtitle={user?.email}
-      headerActions={
-        <IconButton
-          icon="settings-outline"
-          label={t('navigation.links.Settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      }
-    >
+    <ScreenFrame title={t('auth.start.title')} subtitle={user?.email} headerActions={<SettingsButton />}>
       <Card title={t('auth.start.heading')}>
         <ListRow
           leading={<IconTile icon="home" />}

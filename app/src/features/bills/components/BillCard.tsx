@@ -3,6 +3,7 @@ import { memo } from 'react';
 
 import { Row } from '@/components/layout/Row';
 import { PulseOnChange } from '@/components/motion/PulseOnChange';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { CoinAmount } from '@/components/ui/CoinAmount';
@@ -10,9 +11,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Separator } from '@/components/ui/Separator';
 import { StatTile } from '@/components/ui/StatTile';
-import { useHasUnsyncedAction } from '@/features/spending/useHasUnsyncedAction';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useHasUnsyncedAction } from '@/lib/queue/useHasUnsyncedAction';
 import { useViewer } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

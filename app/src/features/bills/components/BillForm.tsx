@@ -5,12 +5,12 @@ import { Controller } from 'react-hook-form';
 
 import { ChoiceGroup } from '@/components/form/ChoiceGroup';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { TextField } from '@/components/form/TextField';
+import { DeleteButton } from '@/components/layout/DeleteButton';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { DeleteButton } from '@/features/spending/components/DeleteButton';
-import { SaveFooter } from '@/features/spending/components/SaveFooter';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import { useBillForm } from '../useBillForm';
@@ -31,7 +31,7 @@ export function BillForm({ bill }: { bill?: Bill }) {
   const footer = (
     <>
       {needsPayer && <Notice tone="warning" message={t('bills.form.payerRequired')} />}
-      <SaveFooter mutation={submission} onPress={submitForm} />
+      <SubmitButtons label={t('common.save')} onPress={submitForm} mutation={submission} />
     </>
   );
   return (

@@ -1,9 +1,7 @@
-import { Chip } from '@/components/form/Chip';
-import { FieldFrame } from '@/components/form/FieldFrame';
+import { buildMemberChoices } from '@/components/form/buildMemberChoices';
+import { CheckboxChips } from '@/components/form/CheckboxChips';
 import { SegmentedControl } from '@/components/form/SegmentedControl';
-import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
-import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useProfiles } from '@/lib/session/useOverview';
@@ -15,23 +13,16 @@ import { PayerRow } from './PayerRow';
 export function PayersCard({ form }: { form: BillFormMethods }) {
   const { t } = useLocale();
   const profiles = useProfiles();
-  const { fields, isWeighted, shares, error, togglePayer, changeSplitMode } = usePayerFields(form);
+  const { fields, isWeighted, shares, error, selectPayers, changeSplitMode } = usePayerFields(form);
   return (
     <Card>
-      <FieldFrame label={t('bills.form.payers')} error={error}>
-        <Row role="group" aria-label={t('bills.form.payers')} gap="sm" wrap>
-          {profiles.map((profile) => (
-            <Chip
-              key={profile.id}
-              role="checkbox"
-              label={profile.name}
-              leading={<Avatar member={profile} size={28} />}
-              isSelected={fields.some(({ memberId }) => memberId === profile.id)}
-              onPress={() => togglePayer(profile.id)}
-            />
-          ))}
-        </Row>
-      </FieldFrame>
+      <CheckboxChips
+        label={t('bills.form.payers')}
+        error={error}
+        choices={buildMemberChoices(profiles)}
+        values={fields.map(({ memberId }) => memberId)}
+        onChange={selectPayers}
+      />
       {(fields.length > 1 || isWeighted) && (
         <SegmentedControl
           label={t('bills.form.splitMode')}

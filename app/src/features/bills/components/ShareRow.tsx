@@ -1,11 +1,11 @@
 import type { BillShare } from '@kaurimi/core/api/bills';
 
 import { Row } from '@/components/layout/Row';
+import { WrappingRow } from '@/components/layout/WrappingRow';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { CoinAmount } from '@/components/ui/CoinAmount';
 import { Pill } from '@/components/ui/Pill';
-import { WrappingRow } from '@/features/spending/components/WrappingRow';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useProfile } from '@/lib/session/useOverview';
 

@@ -1,8 +1,7 @@
 import { billEndpoints } from '@kaurimi/core/api/bills';
 
-import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { QueryFallback } from '@/components/ui/QueryBoundary';
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
+import { QueryFallbackFrame } from '@/components/layout/QueryFallbackFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { useApiQuery } from '@/lib/api/useApiQuery';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';
@@ -20,13 +19,7 @@ export function BillFormScreen({ route }: ScreenProps<'BillForm'>) {
   if (!hasParentRights) return <UnavailableFrame title={title} />;
   // The default title is translated, and on a cold start the member's language can load after this screen.
   if (billId === undefined) return <BillForm key={language} />;
-  if (!billsQuery.data) {
-    return (
-      <ScreenFrame title={title}>
-        <QueryFallback query={billsQuery} />
-      </ScreenFrame>
-    );
-  }
+  if (!billsQuery.data) return <QueryFallbackFrame title={title} query={billsQuery} />;
   const bill = billsQuery.data.items.find(({ id }) => id === billId);
   return bill ? <BillForm key={bill.id} bill={bill} /> : <UnavailableFrame title={title} />;
 }

@@ -1,12 +1,12 @@
 import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { MemberChoice } from '@/components/form/MemberChoice';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { TextField } from '@/components/form/TextField';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { BalanceTiles } from '@/features/spending/components/BalanceTiles';
 import { HeldRequestsCard } from '@/features/spending/components/HeldRequestsCard';
-import { MemberChoice } from '@/features/spending/components/MemberChoice';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import { MoneyPreview } from '../components/MoneyPreview';
@@ -20,15 +20,7 @@ export function CashoutScreen() {
   const { form, submission, typedCoins, submitForm } = useCashoutForm(member.id);
   const heldCashouts = useHeldCashouts(member.id);
   const footer = (
-    <ActionButtons
-      primary={{
-        label: t('cashouts.form.submit'),
-        icon: 'cash',
-        onPress: submitForm,
-        isLoading: submission.isPending,
-      }}
-      error={submission.error}
-    />
+    <SubmitButtons label={t('cashouts.form.submit')} icon="cash" onPress={submitForm} mutation={submission} />
   );
   return (
     <ScreenFrame title={t('navigation.links.Cashout')} subtitle={t('cashouts.subtitle')} footer={footer}>

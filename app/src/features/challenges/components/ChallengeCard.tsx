@@ -2,9 +2,9 @@ import { type Challenge, challengeEndpoints } from '@kaurimi/core/api/challenges
 import { getChallengeStatus } from '@kaurimi/core/rules/challenges';
 import { getLocalDate } from '@kaurimi/core/rules/timeZone';
 
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { Card } from '@/components/ui/Card';
 import { usePalette } from '@/design/theme';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useUnsyncedInputs } from '@/lib/queue/useActionQueue';
 import { useOverview } from '@/lib/session/useOverview';

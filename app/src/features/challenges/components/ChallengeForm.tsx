@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { TextField } from '@/components/form/TextField';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -20,12 +20,7 @@ export function ChallengeForm() {
   return (
     <ScreenFrame
       title={t('challenges.new')}
-      footer={
-        <ActionButtons
-          primary={{ label: t('challenges.form.submit'), onPress: submitForm, isLoading: creation.isPending }}
-          error={creation.error}
-        />
-      }
+      footer={<SubmitButtons label={t('challenges.form.submit')} onPress={submitForm} mutation={creation} />}
     >
       <Card>
         <TextField

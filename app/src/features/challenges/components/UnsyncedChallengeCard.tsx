@@ -1,7 +1,7 @@
 import type { NewChallenge } from '@kaurimi/core/api/challenges';
 
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { Card } from '@/components/ui/Card';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import { ChallengeProgress } from './ChallengeProgress';

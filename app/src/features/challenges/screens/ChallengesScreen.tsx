@@ -2,8 +2,8 @@ import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ListFrame } from '@/components/layout/ListFrame';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryFallback } from '@/components/ui/QueryBoundary';
-import { NextPageButton } from '@/features/history/components/NextPageButton';
 import { LapsedNotice } from '@/features/plan/components/LapsedNotice';
 import { PremiumGate } from '@/features/plan/components/PremiumGate';
 import { useIsPremium } from '@/features/plan/useIsPremium';
@@ -54,7 +54,7 @@ function ChallengeList() {
       getItemKey={({ id }) => id}
       renderItem={({ item }) => <ChallengeCard challenge={item} canManage={canManage} />}
       emptyState={renderEmptyState()}
-      afterItems={<NextPageButton query={query} />}
+      afterItems={<NextPageButton label={t('history.showOlder')} query={query} />}
       footer={
         canManage && (
           <ActionButtons primary={{ label: t('challenges.new'), icon: 'add', onPress: openForm }} />

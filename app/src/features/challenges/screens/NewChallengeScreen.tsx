@@ -1,4 +1,4 @@
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { PremiumGate } from '@/features/plan/components/PremiumGate';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';

@@ -1,9 +1,9 @@
 import { relativeEndpoints } from '@kaurimi/core/api/familyLinks';
 
 import { CodeField } from '@/components/form/CodeField';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { ActionButtons } from '@/components/layout/ActionButtons';
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
@@ -26,14 +26,7 @@ export function AcceptLinkForm({ onAccepted }: { onAccepted?(): void }) {
         hint={t('familyLinks.accept.emailHint')}
         onSubmitEditing={() => submitForm()}
       />
-      <ActionButtons
-        primary={{
-          label: t('familyLinks.accept.submit'),
-          onPress: submitForm,
-          isLoading: acceptance.isPending,
-        }}
-        error={acceptance.error}
-      />
+      <SubmitButtons label={t('familyLinks.accept.submit')} onPress={submitForm} mutation={acceptance} />
     </>
   );
 }

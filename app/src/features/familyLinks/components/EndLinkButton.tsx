@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
@@ -37,13 +37,8 @@ export function EndLinkButton({ endpoint, linkId, counterpartyName, message }: E
         <ConfirmSheet
           title={label}
           message={message}
-          confirm={{
-            label: t('familyLinks.end.confirm'),
-            variant: 'danger',
-            isLoading: removal.isPending,
-            onPress: removal.mutate,
-          }}
-          error={removal.error}
+          confirm={{ label: t('familyLinks.end.confirm'), variant: 'danger', onPress: removal.mutate }}
+          mutation={removal}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -1,17 +1,17 @@
 import { type LinkedMember, relativeEndpoints } from '@kaurimi/core/api/familyLinks';
-import { noteSchema, rewardSchema } from '@kaurimi/core/api/fields';
-import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
+import { noteSchema } from '@kaurimi/core/api/fields';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
+import { rewardInputSchema } from '@/components/form/coinInputSchemas';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useSubmitAction } from '@/lib/queue/useActionQueue';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
-const giftFormSchema = z.object({ coins: createIntegerInputSchema(rewardSchema), message: noteSchema });
+const giftFormSchema = z.object({ coins: rewardInputSchema, message: noteSchema });
 
 export function GiftForm({ recipient, onSent }: { recipient: LinkedMember; onSent(): void }) {
   const { t } = useLocale();
@@ -36,14 +36,11 @@ export function GiftForm({ recipient, onSent }: { recipient: LinkedMember; onSen
         inputMode="numeric"
       />
       <TextField control={form.control} name="message" label={t('familyLinks.gift.message')} multiline />
-      <ActionButtons
-        primary={{
-          label: t('familyLinks.gift.send'),
-          icon: 'gift',
-          onPress: submitForm,
-          isLoading: submission.isPending,
-        }}
-        error={submission.error}
+      <SubmitButtons
+        label={t('familyLinks.gift.send')}
+        icon="gift"
+        onPress={submitForm}
+        mutation={submission}
       />
     </>
   );

@@ -5,8 +5,8 @@ import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { CodeDisplay } from '@/components/ui/CodeDisplay';
 import { Notice } from '@/components/ui/Notice';
-import { CodeDisplay } from '@/features/members/components/CodeDisplay';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

@@ -1,7 +1,6 @@
 import type { LinkedMember } from '@kaurimi/core/api/familyLinks';
-import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/layout/Row';
+import { WrappingRow } from '@/components/layout/WrappingRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,29 +15,24 @@ interface LinkedMemberRowProps {
 export function LinkedMemberRow({ member, acceptsGifts, onSendGift }: LinkedMemberRowProps) {
   const { t, formatDate } = useLocale();
   const { name, birthday } = member;
+  const giftButton = acceptsGifts && (
+    <Button
+      label={t('familyLinks.gift.send')}
+      accessibilityLabel={t('familyLinks.gift.sendTo', { name })}
+      onPress={onSendGift}
+    />
+  );
   return (
-    <Row gap="sm" justify="flex-end" wrap>
-      <View style={styles.profile}>
-        <ListRow
-          leading={<Avatar member={member} />}
-          title={name}
-          subtitle={
-            birthday
-              ? t('familyLinks.home.birthday', { date: formatDate(birthday, 'dayMonthShort') })
-              : undefined
-          }
-        />
-      </View>
-      {acceptsGifts && (
-        <Button
-          label={t('familyLinks.gift.send')}
-          accessibilityLabel={t('familyLinks.gift.sendTo', { name })}
-          onPress={onSendGift}
-        />
-      )}
-    </Row>
+    <WrappingRow trailing={giftButton}>
+      <ListRow
+        leading={<Avatar member={member} />}
+        title={name}
+        subtitle={
+          birthday
+            ? t('familyLinks.home.birthday', { date: formatDate(birthday, 'dayMonthShort') })
+            : undefined
+        }
+      />
+    </WrappingRow>
   );
 }
-
-// The button wraps to its own line instead of narrowing the profile below its basis.
-const styles = StyleSheet.create({ profile: { flexGrow: 1, flexShrink: 1, flexBasis: 160 } });

@@ -5,16 +5,16 @@ import {
 } from '@kaurimi/core/api/familyLinks';
 import { useController } from 'react-hook-form';
 
+import { buildMemberChoices } from '@/components/form/buildMemberChoices';
+import { CheckboxChips } from '@/components/form/CheckboxChips';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { useServerCall } from '@/features/auth/useServerCall';
-import { buildMemberChoices } from '@/features/goals/components/buildMemberChoices';
-import { CheckboxChips } from '@/features/taskEditor/components/CheckboxChips';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useProfiles } from '@/lib/session/useOverview';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
@@ -37,16 +37,7 @@ export function NewLinkForm({ onCreated }: { onCreated(link: IssuedFamilyLink): 
   return (
     <ScreenFrame
       title={t('familyLinks.new')}
-      footer={
-        <ActionButtons
-          primary={{
-            label: t('familyLinks.form.submit'),
-            onPress: submitForm,
-            isLoading: creation.isPending,
-          }}
-          error={creation.error}
-        />
-      }
+      footer={<SubmitButtons label={t('familyLinks.form.submit')} onPress={submitForm} mutation={creation} />}
     >
       <Card>
         <TextField

@@ -1,9 +1,10 @@
 import { relativeEndpoints, type RelativeHome } from '@kaurimi/core/api/familyLinks';
 
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { excludeSyncedRecords } from '@/lib/queue/excludeSyncedRecords';
 import { useUnsyncedInputs } from '@/lib/queue/useActionQueue';
 
 import { SentGiftRow } from './SentGiftRow';
@@ -18,10 +19,8 @@ const STATUS_PILLS = {
 export function SentGiftsCard({ families, gifts }: RelativeHome) {
   const { t } = useLocale();
   const linkedMembers = families.flatMap(({ members }) => members);
-  const unsyncedGifts = useUnsyncedInputs(relativeEndpoints.sendGift)
-    .map(({ body }) => body)
-    .filter(({ id }) => !gifts.some((gift) => gift.id === id))
-    .reverse();
+  const drafts = useUnsyncedInputs(relativeEndpoints.sendGift).map(({ body }) => body);
+  const unsyncedGifts = excludeSyncedRecords(drafts, gifts).reverse();
   const isEmpty = gifts.length === 0 && unsyncedGifts.length === 0;
   return (
     <Card title={t('familyLinks.sent.title')} description={isEmpty ? t('familyLinks.sent.empty') : undefined}>

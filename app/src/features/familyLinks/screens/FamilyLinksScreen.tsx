@@ -2,10 +2,10 @@ import { hasPremiumHistory } from '@kaurimi/core/rules/plan';
 
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
 import { LapsedNotice } from '@/features/plan/components/LapsedNotice';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily, useViewer } from '@/lib/session/useOverview';

@@ -1,7 +1,7 @@
 import type { IssuedFamilyLink } from '@kaurimi/core/api/familyLinks';
 import { useState } from 'react';
 
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { PremiumGate } from '@/features/plan/components/PremiumGate';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';

@@ -4,8 +4,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { SettingsButton } from '@/features/settings/components/SettingsButton';
 import { useApiQuery } from '@/lib/api/useApiQuery';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useHome } from '@/lib/session/useOverview';
@@ -23,18 +23,11 @@ export function RelativeHomeScreen() {
   const { user, isRelative } = useHome();
   const refetchIntervalMs = useIsFocused() ? POLL_INTERVAL_MS : undefined;
   const query = useApiQuery(relativeEndpoints.getHome, {}, { refetchIntervalMs });
-  const settingsButton = (
-    <IconButton
-      icon="settings-outline"
-      label={t('navigation.links.Settings')}
-      onPress={() => navigation.navigate('Settings')}
-    />
-  );
   return (
     <ScreenFrame
       title={t('familyLinks.home.title')}
       subtitle={user?.email}
-      headerActions={isRelative && settingsButton}
+      headerActions={isRelative && <SettingsButton />}
     >
       <QueryBoundary query={query}>
         {({ families, gifts }) =>

@@ -1,7 +1,7 @@
 import { type Goal, goalEndpoints } from '@kaurimi/core/api/goals';
 
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
@@ -18,13 +18,8 @@ export function CancelChipInSheet({ goal, onClose }: { goal: Goal; onClose(): vo
     <ConfirmSheet
       title={t('goals.chipIn.cancelTitle')}
       message={t('goals.chipIn.cancelMessage')}
-      confirm={{
-        label: t('goals.chipIn.cancelConfirm'),
-        variant: 'danger',
-        onPress: cancellation.mutate,
-        isLoading: cancellation.isPending,
-      }}
-      error={cancellation.error}
+      confirm={{ label: t('goals.chipIn.cancelConfirm'), variant: 'danger', onPress: cancellation.mutate }}
+      mutation={cancellation}
       onClose={onClose}
     >
       <MovePreview goal={goal} coins={-goal.chipInCoins} />

@@ -2,9 +2,9 @@ import { type Goal, goalEndpoints } from '@kaurimi/core/api/goals';
 import { listQuickAmounts } from '@kaurimi/core/rules/goalDeposit';
 import { countMissingCoins } from '@kaurimi/core/rules/goals';
 
-import { ActionButtons } from '@/components/layout/ActionButtons';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { Sheet } from '@/components/layout/Sheet';
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily } from '@/lib/session/useOverview';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
@@ -40,13 +40,10 @@ function ChipInForm({ goal, onClose }: ChipInSheetProps) {
     <>
       <MovePreview goal={goal} coins={form.coins} />
       <AmountFields form={form} amounts={listQuickAmounts(Infinity, missingCoins)} />
-      <ActionButtons
-        primary={{
-          label: form.coins > 0 ? confirmLabel : t('goals.chipIn.title'),
-          onPress: form.handleSubmit(({ coins }) => chipIn.mutate(coins)),
-          isLoading: chipIn.isPending,
-        }}
-        error={chipIn.error}
+      <SubmitButtons
+        label={form.coins > 0 ? confirmLabel : t('goals.chipIn.title')}
+        onPress={form.handleSubmit(({ coins }) => chipIn.mutate(coins))}
+        mutation={chipIn}
       />
     </>
   );

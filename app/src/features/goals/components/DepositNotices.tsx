@@ -11,7 +11,7 @@ interface DepositNoticesProps {
   coins: number;
 }
 
-/** States what a deposit gives up: interest, and access to spendable coins while savings are locked. */
+/** States what a deposit forfeits: interest, and access to spendable coins while savings are locked. */
 export function DepositNotices({ saver, source, coins }: DepositNoticesProps) {
   const { t } = useLocale();
   const forgoneInterest = calculateForgoneInterest(saver, source, coins);

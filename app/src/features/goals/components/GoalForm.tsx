@@ -3,9 +3,9 @@ import { Controller } from 'react-hook-form';
 
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { TextField } from '@/components/form/TextField';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -21,18 +21,15 @@ export function GoalForm({ goal, ownerId }: { goal?: Goal; ownerId: string }) {
   const { t } = useLocale();
   const { today, viewer } = useOverview();
   const form = useGoalForm(goal, ownerId);
-  const { control, saving } = form;
+  const { control, submission } = form;
   return (
     <ScreenFrame
       title={t(goal ? 'goals.form.editTitle' : 'goals.form.createTitle')}
       footer={
-        <ActionButtons
-          primary={{
-            label: t(goal ? 'common.save' : 'goals.form.create'),
-            onPress: form.submitForm,
-            isLoading: saving.isPending,
-          }}
-          error={saving.error}
+        <SubmitButtons
+          label={t(goal ? 'common.save' : 'goals.form.create')}
+          onPress={form.submitForm}
+          mutation={submission}
         />
       }
     >
@@ -79,7 +76,7 @@ export function GoalForm({ goal, ownerId }: { goal?: Goal; ownerId: string }) {
           />
         )}
       </Card>
-      <DiscardGuard isDirty={form.isDirty} mutation={saving} />
+      <DiscardGuard isDirty={form.isDirty} mutation={submission} />
     </ScreenFrame>
   );
 }

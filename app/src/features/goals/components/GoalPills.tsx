@@ -1,9 +1,9 @@
 import type { Goal } from '@kaurimi/core/api/goals';
 
 import { Row } from '@/components/layout/Row';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { CoinAmount } from '@/components/ui/CoinAmount';
 import { Pill } from '@/components/ui/Pill';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 
 import { useGoalPills } from '../useGoalPills';
 import { useUnsyncedGoalState } from '../useUnsyncedGoalState';

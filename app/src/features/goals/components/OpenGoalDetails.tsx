@@ -1,7 +1,7 @@
 import type { Goal } from '@kaurimi/core/api/goals';
 import { canManageGoal } from '@kaurimi/core/rules/goals';
 
-import { ChoiceGroup } from '@/components/form/ChoiceGroup';
+import { MemberChoice } from '@/components/form/MemberChoice';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -12,7 +12,6 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { formatSaverNames } from '../formatSaverNames';
 import { useGoalPhase } from '../useGoalPhase';
 import { useGoalSaver } from '../useGoalSaver';
-import { buildMemberChoices } from './buildMemberChoices';
 import { DepositActions } from './DepositActions';
 import { ForecastCard } from './ForecastCard';
 import { GoalCelebration } from './GoalCelebration';
@@ -49,9 +48,9 @@ export function OpenGoalDetails({ goal }: { goal: Goal }) {
       footer={isMutable && <MainAction goal={goal} saver={saver} />}
     >
       {isMutable && savers.length > 1 && (
-        <ChoiceGroup
+        <MemberChoice
           label={t('goals.detail.actingFor')}
-          choices={buildMemberChoices(savers)}
+          members={savers}
           value={saver.id}
           onChange={selectSaver}
         />

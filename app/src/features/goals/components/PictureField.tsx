@@ -24,9 +24,9 @@ export function PictureField({
 }) {
   const { t } = useLocale();
   const { value: icon, onChange } = useController({ control: form.control, name: 'icon' }).field;
-  const { newPhoto, picking, removePhoto } = form.photo;
-  const keptPhotoUrl = newPhoto === undefined ? storedPhotoUrl : null;
-  const hasPhoto = Boolean(newPhoto ?? keptPhotoUrl);
+  const { newPhoto, picker, removePhoto } = form.photo;
+  const unchangedPhotoUrl = newPhoto === undefined ? storedPhotoUrl : null;
+  const hasPhoto = Boolean(newPhoto ?? unchangedPhotoUrl);
   const photoLabel = t('goals.form.photo');
   return (
     <>
@@ -35,7 +35,9 @@ export function PictureField({
           {newPhoto && (
             <Image source={newPhoto.uri} accessible accessibilityLabel={photoLabel} style={styles.photo} />
           )}
-          {keptPhotoUrl ? <RemotePhoto url={keptPhotoUrl} label={photoLabel} style={styles.photo} /> : null}
+          {unchangedPhotoUrl ? (
+            <RemotePhoto url={unchangedPhotoUrl} label={photoLabel} style={styles.photo} />
+          ) : null}
           <Button
             variant="plain"
             icon="trash-outline"
@@ -50,10 +52,10 @@ export function PictureField({
         variant="outline"
         icon="image-outline"
         label={t(hasPhoto ? 'goals.form.changePhoto' : 'goals.form.usePhoto')}
-        isLoading={picking.isPending}
-        onPress={picking.mutate}
+        isLoading={picker.isPending}
+        onPress={picker.mutate}
       />
-      <ErrorNotice error={picking.error} />
+      <ErrorNotice error={picker.error} />
     </>
   );
 }

@@ -14,10 +14,10 @@ import { DepositSheet } from './DepositSheet';
 /** The first of a deposit's two taps. The sheet that it opens previews the result and takes the second. */
 export function QuickDepositButtons({ goal, saver }: GoalSaverProps) {
   const { t } = useLocale();
-  const [chosenCoins, setChosenCoins] = useState<number | null>(null);
+  const [selectedCoins, setSelectedCoins] = useState<number | null>(null);
   const { availableCoins, defaultSource, missingCoins } = useDepositLimits({ goal, saver });
   const amounts = listQuickAmounts(availableCoins[defaultSource], missingCoins);
-  if (amounts.length === 0 && chosenCoins === null) return null;
+  if (amounts.length === 0 && selectedCoins === null) return null;
   return (
     <Row gap="sm" align="stretch" wrap>
       {amounts.map(({ type, coins }) => {
@@ -30,17 +30,17 @@ export function QuickDepositButtons({ goal, saver }: GoalSaverProps) {
             isLarge
             label={label}
             accessibilityLabel={t('goals.deposit.quickAmount', { amount: label, title: goal.title })}
-            onPress={() => setChosenCoins(coins)}
+            onPress={() => setSelectedCoins(coins)}
             style={styles.button}
           />
         );
       })}
-      {chosenCoins !== null && (
+      {selectedCoins !== null && (
         <DepositSheet
           goal={goal}
           saver={saver}
-          initialCoins={chosenCoins}
-          onClose={() => setChosenCoins(null)}
+          initialCoins={selectedCoins}
+          onClose={() => setSelectedCoins(null)}
         />
       )}
     </Row>

@@ -1,13 +1,11 @@
 import { useController, useWatch } from 'react-hook-form';
 
-import { Chip } from '@/components/form/Chip';
-import { FieldFrame } from '@/components/form/FieldFrame';
-import { Row } from '@/components/layout/Row';
+import { buildMemberChoices } from '@/components/form/buildMemberChoices';
+import { CheckboxChips } from '@/components/form/CheckboxChips';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useProfiles } from '@/lib/session/useOverview';
 
 import type { GoalFormState } from '../useGoalForm';
-import { buildMemberChoices } from './buildMemberChoices';
 
 export function SharingField({ control }: Pick<GoalFormState, 'control'>) {
   const { t } = useLocale();
@@ -19,27 +17,13 @@ export function SharingField({ control }: Pick<GoalFormState, 'control'>) {
   );
   if (candidates.length === 0) return null;
 
-  function toggleMember(memberId: string): void {
-    onChange(
-      selectedIds.includes(memberId)
-        ? selectedIds.filter((id) => id !== memberId)
-        : [...selectedIds, memberId],
-    );
-  }
-
   return (
-    <FieldFrame label={t('goals.form.sharing')} hint={t('goals.form.sharingHint')}>
-      <Row role="group" aria-label={t('goals.form.sharing')} gap="sm" wrap>
-        {buildMemberChoices(candidates).map(({ value: memberId, ...chipProps }) => (
-          <Chip
-            key={memberId}
-            {...chipProps}
-            role="checkbox"
-            isSelected={selectedIds.includes(memberId)}
-            onPress={() => toggleMember(memberId)}
-          />
-        ))}
-      </Row>
-    </FieldFrame>
+    <CheckboxChips
+      label={t('goals.form.sharing')}
+      hint={t('goals.form.sharingHint')}
+      choices={buildMemberChoices(candidates)}
+      values={selectedIds}
+      onChange={onChange}
+    />
   );
 }

@@ -2,9 +2,9 @@ import { goalEndpoints } from '@kaurimi/core/api/goals';
 
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { usePagedApiQuery } from '@/lib/api/useApiQuery';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -36,14 +36,7 @@ export function TrophyShelf({ memberId }: { memberId: string | undefined }) {
           )
         }
       </QueryBoundary>
-      {query.hasNextPage && (
-        <Button
-          variant="plain"
-          label={t('goals.trophies.more')}
-          isLoading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <NextPageButton label={t('goals.trophies.more')} query={query} />
     </Card>
   );
 }

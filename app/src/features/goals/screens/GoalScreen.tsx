@@ -1,7 +1,6 @@
 import { goalEndpoints } from '@kaurimi/core/api/goals';
 
-import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { QueryFallback } from '@/components/ui/QueryBoundary';
+import { QueryFallbackFrame } from '@/components/layout/QueryFallbackFrame';
 import { isFinalRefusal } from '@/lib/api/errors';
 import { useApiQuery } from '@/lib/api/useApiQuery';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -26,9 +25,5 @@ export function GoalScreen({ route }: ScreenProps<'Goal'>) {
   if (openGoal) return <OpenGoalDetails goal={openGoal} />;
   if (goalId === '' || isFinalRefusal(query.error)) return <GoalUnavailable />;
   if (query.data?.status === 'closed') return <ClosedGoalDetails goal={query.data} />;
-  return (
-    <ScreenFrame title={t('goals.detail.title')}>
-      <QueryFallback query={query} />
-    </ScreenFrame>
-  );
+  return <QueryFallbackFrame title={t('goals.detail.title')} query={query} />;
 }

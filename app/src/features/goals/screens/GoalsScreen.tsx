@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { MemberFilter } from '@/components/form/MemberFilter';
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ListFrame } from '@/components/layout/ListFrame';
 import { Card } from '@/components/ui/Card';
@@ -13,7 +14,6 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { GoalCard } from '../components/GoalCard';
 import { GoalCelebration } from '../components/GoalCelebration';
 import { GoalOrderSheet } from '../components/GoalOrderSheet';
-import { MemberFilter } from '../components/MemberFilter';
 import { TrophyShelf } from '../components/TrophyShelf';
 import { useOrderedGoals } from '../useGoals';
 
@@ -21,7 +21,7 @@ export function GoalsScreen() {
   const { t } = useLocale();
   const navigation = useAppNavigation();
   const { viewer, members } = useOverview();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [selectedId, setSelectedId] = useState<string>();
   const [isReordering, setIsReordering] = useState(false);
   const saver = viewer.hasParentRights ? members.find(({ id }) => id === selectedId) : viewer;
   const goals = useOrderedGoals(saver?.id ?? null);
@@ -64,7 +64,7 @@ export function GoalsScreen() {
         />
       }
     >
-      {viewer.hasParentRights && <MemberFilter value={saver?.id ?? null} onChange={setSelectedId} />}
+      <MemberFilter label={t('goals.list.filter')} value={saver?.id} onChange={setSelectedId} />
       {saver && <SavingsSummaryCard memberId={saver.id} />}
       {saver && isReordering && (
         <GoalOrderSheet goals={goals} memberId={saver.id} onClose={() => setIsReordering(false)} />

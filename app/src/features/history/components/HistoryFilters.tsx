@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ChoiceGroup } from '@/components/form/ChoiceGroup';
+import { MemberFilter } from '@/components/form/MemberFilter';
 import { Row } from '@/components/layout/Row';
 import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import { DateRangeForm } from './DateRangeForm';
-import { MemberFilter } from './MemberFilter';
 
 export interface HistoryFiltersProps {
   filter: TransactionFilter;
@@ -40,7 +40,11 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps) {
 
   return (
     <>
-      <MemberFilter memberId={filter.memberId} onChange={(memberId) => updateFilter({ memberId })} />
+      <MemberFilter
+        label={t('history.filter.member')}
+        value={filter.memberId}
+        onChange={(memberId) => updateFilter({ memberId })}
+      />
       <Row gap="sm" wrap>
         <Button
           variant="outline"

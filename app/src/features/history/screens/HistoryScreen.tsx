@@ -2,6 +2,7 @@ import type { TransactionFilter } from '@kaurimi/core/api/transactions';
 import { useState } from 'react';
 
 import { ListFrame } from '@/components/layout/ListFrame';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryFallback } from '@/components/ui/QueryBoundary';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';
@@ -10,7 +11,6 @@ import type { ScreenProps } from '@/navigation/types';
 import { EmptyHistoryCard } from '../components/EmptyHistoryCard';
 import { HistoryDayCard } from '../components/HistoryDayCard';
 import { HistoryFilters } from '../components/HistoryFilters';
-import { NextPageButton } from '../components/NextPageButton';
 import { useHistoryDays } from '../useHistoryDays';
 
 export function HistoryScreen({ route }: ScreenProps<'History'>) {
@@ -34,7 +34,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
       emptyState={
         days ? <EmptyHistoryCard filter={filter} onChange={setFilter} /> : <QueryFallback query={query} />
       }
-      afterItems={<NextPageButton query={query} />}
+      afterItems={<NextPageButton label={t('history.showOlder')} query={query} />}
       onEndReached={loadNextPage}
     >
       <HistoryFilters filter={filter} onChange={setFilter} />

@@ -3,8 +3,9 @@ import type { CalendarPeriod } from '@kaurimi/core/rules/calendar';
 import { REPORT_PERIOD_COUNTS } from '@kaurimi/core/rules/reportPeriods';
 import { useState } from 'react';
 
+import { MemberFilter } from '@/components/form/MemberFilter';
 import { SegmentedControl } from '@/components/form/SegmentedControl';
-import { ActionButtons } from '@/components/layout/ActionButtons';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -14,7 +15,6 @@ import { useApiQuery } from '@/lib/api/useApiQuery';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useProfile, useViewer } from '@/lib/session/useOverview';
 
-import { MemberFilter } from '../components/MemberFilter';
 import { ReportCard } from '../components/ReportCard';
 import { useCsvExport } from '../csv/useCsvExport';
 
@@ -44,19 +44,16 @@ function ReportsFrame() {
       title={t('navigation.links.Reports')}
       subtitle={t('reports.subtitle')}
       footer={
-        <ActionButtons
-          primary={{
-            label: t('reports.export.action'),
-            icon: 'share-outline',
-            isLoading: csvExport.isPending,
-            onPress: () => csvExport.mutate({ memberId }),
-          }}
-          error={csvExport.error}
+        <SubmitButtons
+          label={t('reports.export.action')}
+          icon="share-outline"
+          onPress={() => csvExport.mutate({ memberId })}
+          mutation={csvExport}
         />
       }
     >
       <LapsedNotice />
-      <MemberFilter memberId={memberId} onChange={setMemberId} />
+      <MemberFilter label={t('history.filter.member')} value={memberId} onChange={setMemberId} />
       <SegmentedControl
         label={t('reports.rangeLabel')}
         choices={periodChoices}

@@ -2,8 +2,8 @@ import type { LeaderboardSettings } from '@kaurimi/core/api/leaderboard';
 
 import { ChoiceGroup } from '@/components/form/ChoiceGroup';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { SwitchRow } from '@/components/form/SwitchRow';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -19,16 +19,19 @@ export function BoardSettingsForm({ settings }: { settings: LeaderboardSettings 
   const { members, setIsOnBoard, views, defaultView, setDefaultView, isDirty, mutation } =
     useBoardSettingsForm(settings);
   const getViewName = (view: typeof defaultView) => t(`leaderboard.views.${view ?? 'automatic'}.name`);
-  const saveAction = {
-    label: t('common.save'),
-    isDisabled: !isDirty,
-    isLoading: mutation.isPending,
-    onPress: mutation.mutate,
-  };
   return (
     <ScreenFrame
       title={t('leaderboard.settings.title')}
-      footer={isPremium && <ActionButtons primary={saveAction} error={mutation.error} />}
+      footer={
+        isPremium && (
+          <SubmitButtons
+            label={t('common.save')}
+            isDisabled={!isDirty}
+            onPress={mutation.mutate}
+            mutation={mutation}
+          />
+        )
+      }
     >
       <LapsedNotice />
       <Card>

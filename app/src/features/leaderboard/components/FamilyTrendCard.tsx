@@ -13,8 +13,8 @@ import { useApiQuery } from '@/lib/api/useApiQuery';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { usePeriodFormatter } from '../periodText';
 import { useLatestStartDate } from '../useBoardQueries';
+import { usePeriodFormatter } from '../usePeriodFormatter';
 
 function ComparisonPill({ difference }: { difference: number }) {
   const { t } = useLocale();

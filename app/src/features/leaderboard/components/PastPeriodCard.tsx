@@ -10,7 +10,7 @@ import { useProfiles } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { formatNames } from '../memberNames';
-import { usePeriodFormatter } from '../periodText';
+import { usePeriodFormatter } from '../usePeriodFormatter';
 import { AvatarStack } from './AvatarStack';
 import { ProvisionalPill } from './ProvisionalPill';
 

@@ -5,7 +5,7 @@ import { CoinAmount } from '@/components/ui/CoinAmount';
 import { StatTile } from '@/components/ui/StatTile';
 import { useLocale } from '@/lib/i18n/useLocale';
 
-import { usePeriodFormatter } from '../periodText';
+import { usePeriodFormatter } from '../usePeriodFormatter';
 
 /** The viewer's own two targets. Renders nothing until a week with coins has ended. */
 export function PersonalStats({ row: { averageCoins, recordWeek } }: { row: PersonalBestRow }) {

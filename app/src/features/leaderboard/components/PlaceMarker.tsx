@@ -12,7 +12,7 @@ interface PlaceMarkerProps {
 
 export function PlaceMarker({ place, placesGained }: PlaceMarkerProps) {
   const { formatNumber } = useLocale();
-  // A lost place is grey, not red: the board must not read as a reprimand.
+  // A drop uses the muted color, because the danger color would discourage a child.
   const movementColor = placesGained > 0 ? 'good' : 'muted';
   return (
     <View style={styles.marker}>

@@ -12,7 +12,7 @@ import { useApiQuery } from '@/lib/api/useApiQuery';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useProfiles } from '@/lib/session/useOverview';
 
-import { usePeriodFormatter } from '../periodText';
+import { usePeriodFormatter } from '../usePeriodFormatter';
 import { ProvisionalPill } from './ProvisionalPill';
 
 const HIGHLIGHT_ICONS: Record<HighlightType, { icon: IconName; tone: Tone }> = {

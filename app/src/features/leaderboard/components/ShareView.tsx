@@ -12,7 +12,7 @@ import { useLeaderboard } from '../useBoardQueries';
 import { RankedList } from './RankedList';
 import { RankedRow } from './RankedRow';
 
-/** Adults in the order in which they joined, with no places: it shows a balance, not a race. */
+/** Adults in the order in which they joined, unranked, each with their share of the total coins. */
 export function ShareView({ selection }: { selection: PeriodSelection }) {
   const { t, formatPercent } = useLocale();
   const adults = useProfiles().filter(({ role }) => role !== 'child');

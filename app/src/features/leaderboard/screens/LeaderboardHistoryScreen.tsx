@@ -3,8 +3,8 @@ import { REPEATING_PERIODS, type RepeatingPeriod } from '@kaurimi/core/rules/lea
 import { useState } from 'react';
 
 import { ListFrame } from '@/components/layout/ListFrame';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryFallback } from '@/components/ui/QueryBoundary';
 import { PremiumGate } from '@/features/plan/components/PremiumGate';
 import { usePagedApiQuery } from '@/lib/api/useApiQuery';
@@ -35,16 +35,7 @@ function PastPeriodList() {
           <QueryFallback query={query} />
         )
       }
-      afterItems={
-        query.hasNextPage && (
-          <Button
-            variant="outline"
-            label={t('leaderboard.history.showEarlier')}
-            isLoading={query.isFetchingNextPage}
-            onPress={query.fetchNextPage}
-          />
-        )
-      }
+      afterItems={<NextPageButton label={t('leaderboard.history.showEarlier')} query={query} />}
     >
       <PeriodControl periods={REPEATING_PERIODS} value={period} onChange={setPeriod} />
       <WinsCard period={period} />

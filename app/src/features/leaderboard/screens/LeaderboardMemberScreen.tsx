@@ -14,8 +14,8 @@ import { BreakdownSummaryCard } from '../components/BreakdownSummaryCard';
 import { EarningsCard } from '../components/EarningsCard';
 import { MonthTotalsCard } from '../components/MonthTotalsCard';
 import { parsePeriodParams, type PeriodSelection } from '../periodParams';
-import { usePeriodFormatter } from '../periodText';
 import { useLastBoardDate } from '../useBoardQueries';
+import { usePeriodFormatter } from '../usePeriodFormatter';
 
 function MemberBreakdown({ member, selection }: { member: MemberProfile; selection: PeriodSelection }) {
   const { t, formatDate } = useLocale();

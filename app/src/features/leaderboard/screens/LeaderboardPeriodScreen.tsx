@@ -9,8 +9,8 @@ import { CoinsView } from '../components/CoinsView';
 import { PeriodPager } from '../components/PeriodPager';
 import { RecapCard } from '../components/RecapCard';
 import { parsePeriodParams, type PeriodSelection } from '../periodParams';
-import { usePeriodFormatter } from '../periodText';
 import { useLastBoardDate, useLeaderboard } from '../useBoardQueries';
+import { usePeriodFormatter } from '../usePeriodFormatter';
 
 function PeriodBoard({ selection }: { selection: PeriodSelection }) {
   const { t } = useLocale();

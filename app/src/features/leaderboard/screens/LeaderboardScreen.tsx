@@ -18,9 +18,10 @@ import { PersonalBestView } from '../components/PersonalBestView';
 import { RecapCard } from '../components/RecapCard';
 import { ShareView } from '../components/ShareView';
 import { ViewSwitcher } from '../components/ViewSwitcher';
-import { formatTimeLeft, usePeriodFormatter } from '../periodText';
+import { formatTimeLeft } from '../periodText';
 import { useBoardSelection } from '../useBoardSelection';
 import { useNextStep } from '../useNextStep';
+import { usePeriodFormatter } from '../usePeriodFormatter';
 
 function LatestBoard() {
   const { t } = useLocale();

@@ -2,6 +2,8 @@ import type { MarketItem } from '@kaurimi/core/api/market';
 import { memo } from 'react';
 
 import { Row } from '@/components/layout/Row';
+import { WrappingRow } from '@/components/layout/WrappingRow';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,11 +12,9 @@ import { EmojiTile } from '@/components/ui/EmojiTile';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
-import { WrappingRow } from '@/features/spending/components/WrappingRow';
 import { useAvailableCoins } from '@/features/spending/useAvailableCoins';
-import { useHasUnsyncedAction } from '@/features/spending/useHasUnsyncedAction';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useHasUnsyncedAction } from '@/lib/queue/useHasUnsyncedAction';
 import { useViewer } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 

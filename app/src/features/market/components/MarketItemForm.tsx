@@ -4,11 +4,11 @@ import { Controller } from 'react-hook-form';
 
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { EmojiPicker } from '@/components/form/EmojiPicker';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { TextField } from '@/components/form/TextField';
+import { DeleteButton } from '@/components/layout/DeleteButton';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
-import { DeleteButton } from '@/features/spending/components/DeleteButton';
-import { SaveFooter } from '@/features/spending/components/SaveFooter';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import { useMarketItemForm } from '../useMarketItemForm';
@@ -32,7 +32,7 @@ export function MarketItemForm({ item }: { item?: MarketItem }) {
   return (
     <ScreenFrame
       title={t(item ? 'market.form.editTitle' : 'market.form.createTitle')}
-      footer={<SaveFooter mutation={submission} onPress={submitForm} />}
+      footer={<SubmitButtons label={t('common.save')} onPress={submitForm} mutation={submission} />}
     >
       <Card>
         <TextField

@@ -1,8 +1,7 @@
 import { marketEndpoints } from '@kaurimi/core/api/market';
 
-import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { QueryFallback } from '@/components/ui/QueryBoundary';
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
+import { QueryFallbackFrame } from '@/components/layout/QueryFallbackFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { useApiQuery } from '@/lib/api/useApiQuery';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';
@@ -19,13 +18,7 @@ export function MarketItemFormScreen({ route }: ScreenProps<'MarketItemForm'>) {
 
   if (!hasParentRights) return <UnavailableFrame title={title} />;
   if (itemId === undefined) return <MarketItemForm />;
-  if (!itemsQuery.data) {
-    return (
-      <ScreenFrame title={title}>
-        <QueryFallback query={itemsQuery} />
-      </ScreenFrame>
-    );
-  }
+  if (!itemsQuery.data) return <QueryFallbackFrame title={title} query={itemsQuery} />;
   const item = itemsQuery.data.items.find(({ id }) => id === itemId);
   return item ? <MarketItemForm key={item.id} item={item} /> : <UnavailableFrame title={title} />;
 }

@@ -1,20 +1,18 @@
-import { coinsSchema } from '@kaurimi/core/api/fields';
 import type { Member } from '@kaurimi/core/api/members';
 import { rewardEndpoints } from '@kaurimi/core/api/rewards';
-import { createIntegerInputSchema } from '@kaurimi/core/api/typedFields';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { coinsInputSchema } from '@/components/form/coinInputSchemas';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { ActionButtons } from '@/components/layout/ActionButtons';
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 export type AdjustmentType = 'bonus' | 'deduction';
 
-const coinsInputSchema = createIntegerInputSchema(coinsSchema);
 const formSchema = rewardEndpoints.adjustBalance.body.extend({ coins: coinsInputSchema });
 
 interface AdjustmentFormProps {
@@ -59,14 +57,11 @@ export function AdjustmentForm({ member, type, onSaved }: AdjustmentFormProps) {
         label={t('approvals.adjustment.note')}
         hint={t('approvals.adjustment.noteHint', { name: member.name })}
       />
-      <ActionButtons
-        primary={{
-          label: t(`approvals.adjustment.${type}.submit`),
-          variant: type === 'bonus' ? 'solid' : 'danger',
-          isLoading: adjustment.isPending,
-          onPress: handleSubmit((values) => adjustment.mutate(values)),
-        }}
-        error={adjustment.error}
+      <SubmitButtons
+        label={t(`approvals.adjustment.${type}.submit`)}
+        variant={type === 'bonus' ? 'solid' : 'danger'}
+        onPress={handleSubmit((values) => adjustment.mutate(values))}
+        mutation={adjustment}
       />
     </>
   );

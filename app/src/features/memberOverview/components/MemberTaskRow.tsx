@@ -3,12 +3,12 @@ import type { CalendarDate } from '@kaurimi/core/rules/calendar';
 import { memo } from 'react';
 
 import { Row } from '@/components/layout/Row';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { Button } from '@/components/ui/Button';
 import { CoinAmount } from '@/components/ui/CoinAmount';
 import { EmojiTile } from '@/components/ui/EmojiTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocalTask } from '@/features/tasks/localTask';
 import { useTaskActions } from '@/features/tasks/useTaskActions';
 import { useTaskPills } from '@/features/tasks/useTaskPills';

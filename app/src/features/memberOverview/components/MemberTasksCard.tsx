@@ -1,13 +1,11 @@
 import type { Member } from '@kaurimi/core/api/members';
-import { isActionableStatus } from '@kaurimi/core/api/tasks';
 import { canDecideRequest } from '@kaurimi/core/rules/approvers';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useMatchingTasks } from '@/features/tasks/localTask';
-import { isAvailableTo } from '@/features/tasks/taskPermissions';
+import { isCurrentTaskOf } from '@/features/tasks/taskPermissions';
 import { useCurrentTasks } from '@/features/tasks/useCurrentTasks';
-import { isCompletedTask } from '@/features/today/useTodayTasks';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -19,11 +17,7 @@ export function MemberTasksCard({ member }: { member: Member }) {
   const navigation = useAppNavigation();
   const { viewer, members } = useOverview();
   const { tasks: allTasks, today } = useCurrentTasks();
-  const tasks = useMatchingTasks(
-    allTasks,
-    today,
-    (task) => isAvailableTo(task, member.id) && (isActionableStatus(task.status) || isCompletedTask(task)),
-  );
+  const tasks = useMatchingTasks(allTasks, today, (task) => isCurrentTaskOf(task, member.id));
   const canApprove = canDecideRequest(members, viewer.id, member.id);
 
   if (tasks.length === 0) {

@@ -3,7 +3,7 @@ import type { TaskPause } from '@kaurimi/core/rules/pauses';
 import { useState } from 'react';
 
 import { DateTimeField } from '@/components/form/DateTimeField';
-import { ActionButtons } from '@/components/layout/ActionButtons';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useSubmitAction } from '@/lib/queue/useActionQueue';
 import { useOverview } from '@/lib/session/useOverview';
@@ -11,7 +11,7 @@ import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 interface PauseFormProps {
   memberId: string | null;
-  /** The running pause that this form replaces. */
+  /** The active pause that this form replaces. */
   pause: TaskPause | undefined;
   onSaved(): void;
 }
@@ -21,7 +21,7 @@ export function PauseForm({ memberId, pause, onSaved }: PauseFormProps) {
   const submitAction = useSubmitAction();
   const { today } = useOverview();
   const [endDate, setEndDate] = useState(pause?.endDate ?? null);
-  const saving = useGuardedMutation({
+  const submission = useGuardedMutation({
     mutationFn: () =>
       submitAction(
         taskEndpoints.pause,
@@ -41,13 +41,10 @@ export function PauseForm({ memberId, pause, onSaved }: PauseFormProps) {
         onChange={setEndDate}
         isClearable
       />
-      <ActionButtons
-        primary={{
-          label: t(pause ? 'common.save' : 'approvals.pause.submit'),
-          isLoading: saving.isPending,
-          onPress: saving.mutate,
-        }}
-        error={saving.error}
+      <SubmitButtons
+        label={t(pause ? 'common.save' : 'approvals.pause.submit')}
+        onPress={submission.mutate}
+        mutation={submission}
       />
     </>
   );

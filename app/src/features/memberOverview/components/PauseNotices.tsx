@@ -2,9 +2,9 @@ import { taskEndpoints } from '@kaurimi/core/api/tasks';
 import type { TaskPause } from '@kaurimi/core/rules/pauses';
 
 import { Row } from '@/components/layout/Row';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useActionQueue, useUnsyncedInputs } from '@/lib/queue/useActionQueue';
 import { useOverview, useProfile } from '@/lib/session/useOverview';
@@ -43,7 +43,7 @@ function PauseNotice({ pause }: { pause: TaskPause }) {
   );
 }
 
-/** Shows the running pauses that cover `memberId`, or all of them when it is undefined. */
+/** Shows the active pauses that cover `memberId`, or all of them when it is undefined. */
 export function PauseNotices({ memberId }: { memberId?: string }) {
   return useOverview()
     .activePauses.filter((pause) => !memberId || pause.memberId === null || pause.memberId === memberId)

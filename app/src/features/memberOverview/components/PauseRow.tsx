@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import { Row } from '@/components/layout/Row';
 import { Sheet } from '@/components/layout/Sheet';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useUnsyncedInputs } from '@/lib/queue/useActionQueue';
 import { useOverview, useProfile } from '@/lib/session/useOverview';

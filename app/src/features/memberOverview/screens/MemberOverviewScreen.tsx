@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Sheet } from '@/components/layout/Sheet';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { HomeGoalsCard } from '@/features/goals/components/HomeGoalsCard';
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { useOverview } from '@/lib/session/useOverview';
+import { useManagedMember } from '@/lib/session/useManagedMember';
 import type { ScreenProps } from '@/navigation/types';
 
 import { AdjustmentForm, type AdjustmentType } from '../components/AdjustmentForm';
@@ -18,10 +18,9 @@ import { WeekGridCard } from '../components/WeekGridCard';
 
 export function MemberOverviewScreen({ route }: ScreenProps<'MemberOverview'>) {
   const { t } = useLocale();
-  const { viewer, members } = useOverview();
+  const member = useManagedMember(route.params?.memberId);
   const [adjustmentType, setAdjustmentType] = useState<AdjustmentType | null>(null);
-  const member = members.find(({ id }) => id === route.params?.memberId);
-  if (!member || !viewer.hasParentRights) return <UnavailableFrame title={t('approvals.balances.title')} />;
+  if (!member) return <UnavailableFrame title={t('approvals.balances.title')} />;
 
   return (
     <ScreenFrame

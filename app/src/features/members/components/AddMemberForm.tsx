@@ -3,13 +3,13 @@ import { useController } from 'react-hook-form';
 
 import { ChoiceGroup } from '@/components/form/ChoiceGroup';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
-import { ActionButtons } from '@/components/layout/ActionButtons';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
 
-import { useAddMemberForm } from '../useMemberForms';
+import { useAddMemberForm } from '../useAddMemberForm';
 import { ProfileFields } from './ProfileFields';
 
 const ROLES: Role[] = ['child', 'adult', 'parent'];
@@ -19,12 +19,7 @@ export function AddMemberForm({ onAdded }: { onAdded(member: Member): void }) {
   const { family, profiles } = useOverview();
   const { form, avatar, creation, submitForm } = useAddMemberForm(onAdded);
   const { value: role, onChange: changeRole } = useController({ control: form.control, name: 'role' }).field;
-  const footer = (
-    <ActionButtons
-      primary={{ label: t('members.add.action'), onPress: submitForm, isLoading: creation.isPending }}
-      error={creation.error}
-    />
-  );
+  const footer = <SubmitButtons label={t('members.add.action')} onPress={submitForm} mutation={creation} />;
   return (
     <ScreenFrame title={t('members.add.title')} subtitle={family.name} footer={footer}>
       <Card>

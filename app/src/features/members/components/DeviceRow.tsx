@@ -7,7 +7,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily } from '@/lib/session/useOverview';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
@@ -56,13 +56,8 @@ export function DeviceRow({ member, session }: { member: Member; session: Member
             name: member.name,
             date: formatInstant(session.createdAt, timeZone, 'fullDate'),
           })}
-          confirm={{
-            label: t('members.devices.signOut'),
-            variant: 'danger',
-            onPress: signOut.mutate,
-            isLoading: signOut.isPending,
-          }}
-          error={signOut.error}
+          confirm={{ label: t('members.devices.signOut'), variant: 'danger', onPress: signOut.mutate }}
+          mutation={signOut}
           onClose={() => setIsConfirming(false)}
         />
       )}

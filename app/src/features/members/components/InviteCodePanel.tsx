@@ -2,10 +2,9 @@ import type { Member } from '@kaurimi/core/api/members';
 import { INVITE_LIFETIME_DAYS } from '@kaurimi/core/rules/limits';
 
 import { AppText } from '@/components/ui/AppText';
+import { CodeDisplay } from '@/components/ui/CodeDisplay';
+import { IconTextRow } from '@/components/ui/IconTextRow';
 import { useLocale } from '@/lib/i18n/useLocale';
-
-import { CodeDisplay } from './CodeDisplay';
-import { IconTextRow } from './IconTextRow';
 
 export function InviteCodePanel({ member, inviteCode }: { member: Member; inviteCode: string }) {
   const { t } = useLocale();

@@ -1,11 +1,11 @@
 import type { Member } from '@kaurimi/core/api/members';
 
 import { Card } from '@/components/ui/Card';
+import { SettingsLink } from '@/components/ui/SettingsLink';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { MemberRuleLinks } from './MemberRuleLinks';
-import { SettingsLink } from './SettingsLink';
 
 export function MemberCoinLinks({ member }: { member: Member }) {
   const { t } = useLocale();

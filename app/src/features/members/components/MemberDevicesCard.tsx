@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { useServerCall } from '@/features/auth/useServerCall';
 import { useApiQuery } from '@/lib/api/useApiQuery';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 

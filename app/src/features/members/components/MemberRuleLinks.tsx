@@ -1,9 +1,8 @@
 import type { Member } from '@kaurimi/core/api/members';
 
+import { SettingsLink } from '@/components/ui/SettingsLink';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-
-import { SettingsLink } from './SettingsLink';
 
 function joinSummaryParts(parts: (string | false)[]): string {
   return parts.filter(Boolean).join(' · ');

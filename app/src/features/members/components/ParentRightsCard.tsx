@@ -4,7 +4,7 @@ import { SwitchRow } from '@/components/form/SwitchRow';
 import { Card } from '@/components/ui/Card';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
-import { useServerCall } from '@/features/auth/useServerCall';
+import { useServerCall } from '@/lib/api/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 

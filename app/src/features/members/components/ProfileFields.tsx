@@ -7,7 +7,7 @@ import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
 
 import type { AvatarDraft } from '../useAvatarDraft';
-import type { ProfileValues } from '../useMemberForms';
+import type { ProfileValues } from '../useProfileForm';
 import { AvatarField } from './AvatarField';
 
 interface ProfileFieldsProps {

@@ -29,9 +29,8 @@ export function RemoveMemberButton({ member, removal }: { member: Member; remova
             label: t('members.remove.confirm'),
             variant: 'danger',
             onPress: () => removal.mutate(member.id),
-            isLoading: removal.isPending,
           }}
-          error={removal.error}
+          mutation={removal}
           onClose={() => setIsConfirming(false)}
         >
           {totalCoins > 0 && (

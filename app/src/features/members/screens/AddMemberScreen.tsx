@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -12,7 +13,6 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { AddMemberForm } from '../components/AddMemberForm';
 import { InviteCodePanel } from '../components/InviteCodePanel';
-import { UnavailableFrame } from '../components/UnavailableFrame';
 
 export function AddMemberScreen() {
   const { t } = useLocale();

@@ -1,26 +1,21 @@
 import type { Member } from '@kaurimi/core/api/members';
 
 import { DiscardGuard } from '@/components/form/DiscardGuard';
-import { ActionButtons } from '@/components/layout/ActionButtons';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { Card } from '@/components/ui/Card';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useManagedMember } from '@/lib/session/useManagedMember';
 import type { ScreenProps } from '@/navigation/types';
 
 import { ProfileFields } from '../components/ProfileFields';
-import { UnavailableFrame } from '../components/UnavailableFrame';
-import { useManagedMember } from '../useManagedMember';
-import { useEditMemberForm } from '../useMemberForms';
+import { useEditMemberForm } from '../useEditMemberForm';
 
 function EditMemberForm({ member }: { member: Member }) {
   const { t } = useLocale();
   const { form, avatar, update, submitForm } = useEditMemberForm(member);
-  const footer = (
-    <ActionButtons
-      primary={{ label: t('common.save'), onPress: submitForm, isLoading: update.isPending }}
-      error={update.error}
-    />
-  );
+  const footer = <SubmitButtons label={t('common.save')} onPress={submitForm} mutation={update} />;
   return (
     <ScreenFrame title={t('members.detail.edit')} subtitle={member.name} footer={footer}>
       <Card>

@@ -1,10 +1,12 @@
 import { isFamilyOwner } from '@kaurimi/core/rules/members';
 
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useManagedMember } from '@/lib/session/useManagedMember';
 import { useOverview } from '@/lib/session/useOverview';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -14,8 +16,6 @@ import { MemberDevicesCard } from '../components/MemberDevicesCard';
 import { MemberListRow } from '../components/MemberListRow';
 import { ParentRightsCard } from '../components/ParentRightsCard';
 import { RemoveMemberButton } from '../components/RemoveMemberButton';
-import { UnavailableFrame } from '../components/UnavailableFrame';
-import { useManagedMember } from '../useManagedMember';
 import { useMemberRemoval } from '../useMemberRemoval';
 
 export function MemberScreen({ route }: ScreenProps<'Member'>) {

@@ -5,7 +5,7 @@ import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-export const MENU_LINKS = {
+const MENU_LINKS = {
   Inbox: { icon: 'notifications', tone: 'accent' },
   Market: { icon: 'storefront', tone: 'warning' },
   Bills: { icon: 'receipt', tone: 'warning' },
@@ -21,7 +21,7 @@ export const MENU_LINKS = {
   Settings: { icon: 'settings', tone: 'accent' },
 } as const;
 
-export type MenuScreenName = keyof typeof MENU_LINKS;
+type MenuScreenName = keyof typeof MENU_LINKS;
 
 const PREMIUM_SCREENS: MenuScreenName[] = ['Reports', 'Challenges', 'FamilyLinks'];
 

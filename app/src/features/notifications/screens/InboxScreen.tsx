@@ -3,6 +3,7 @@ import { notificationEndpoints } from '@kaurimi/core/api/notifications';
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ListFrame } from '@/components/layout/ListFrame';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryFallback } from '@/components/ui/QueryBoundary';
 import { usePagedApiQuery } from '@/lib/api/useApiQuery';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -34,18 +35,7 @@ export function InboxScreen() {
           <QueryFallback query={query} />
         )
       }
-      afterItems={
-        query.hasNextPage && (
-          <ActionButtons
-            secondary={{
-              label: t('notifications.inbox.loadOlder'),
-              onPress: query.fetchNextPage,
-              isLoading: query.isFetchingNextPage,
-            }}
-            error={query.isFetchNextPageError ? query.error : null}
-          />
-        )
-      }
+      afterItems={<NextPageButton label={t('notifications.inbox.loadOlder')} query={query} />}
       footer={
         newestUnread && (
           <ActionButtons

@@ -1,6 +1,6 @@
 import { ChoiceGroup } from '@/components/form/ChoiceGroup';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { TextField } from '@/components/form/TextField';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useLocale } from '@/lib/i18n/useLocale';
 
@@ -43,10 +43,7 @@ export function SavingsMoveForm({ direction, onSuccess }: { direction: MoveDirec
       />
       <TextField control={form.control} name="coins" label={t('savings.move.coins')} inputMode="numeric" />
       <SavingsMovePreview {...preview} isChanged={typedCoins > 0} />
-      <ActionButtons
-        primary={{ label: t(`savings.${direction}.submit`), onPress: submitForm, isLoading: move.isPending }}
-        error={move.error}
-      />
+      <SubmitButtons label={t(`savings.${direction}.submit`)} onPress={submitForm} mutation={move} />
     </>
   );
 }

@@ -5,9 +5,9 @@ import { splitReward } from '@kaurimi/core/rules/split';
 
 import { ChoiceGroup } from '@/components/form/ChoiceGroup';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { TextField } from '@/components/form/TextField';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -22,12 +22,11 @@ export function SavingsSettingsForm({ member }: { member: Member }) {
   const { t } = useLocale();
   const settings = useSavingsSettingsForm(member);
   const { control, update, savePercent, interestRatePct, interestPeriod, interestOnGoals } = settings;
-  const saveAction = { label: t('common.save'), onPress: settings.submitForm, isLoading: update.isPending };
   return (
     <ScreenFrame
       title={t('savings.settings.title')}
       subtitle={member.name}
-      footer={<ActionButtons primary={saveAction} error={update.error} />}
+      footer={<SubmitButtons label={t('common.save')} onPress={settings.submitForm} mutation={update} />}
     >
       <Card title={t('savings.settings.autoSave')}>
         <TextField

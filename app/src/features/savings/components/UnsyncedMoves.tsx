@@ -1,6 +1,6 @@
 import { Row } from '@/components/layout/Row';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { AppText } from '@/components/ui/AppText';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import { MOVE_DIRECTIONS, useUnsyncedMoveTotals } from '../useUnsyncedMoveTotals';

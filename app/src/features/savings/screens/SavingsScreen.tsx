@@ -1,5 +1,6 @@
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
@@ -10,7 +11,6 @@ import { InterestCard } from '../components/InterestCard';
 import { SavingsBalanceCard } from '../components/SavingsBalanceCard';
 import { SavingsHistoryCard } from '../components/SavingsHistoryCard';
 import { SavingsMoveButtons } from '../components/SavingsMoveButtons';
-import { SavingsUnavailable } from '../components/SavingsUnavailable';
 import { UnsyncedMoves } from '../components/UnsyncedMoves';
 
 export function SavingsScreen({ route }: ScreenProps<'Savings'>) {
@@ -19,7 +19,7 @@ export function SavingsScreen({ route }: ScreenProps<'Savings'>) {
   const { viewer, members } = useOverview();
   const memberId = route.params?.memberId ?? viewer.id;
   const member = members.find(({ id }) => id === memberId);
-  if (!member) return <SavingsUnavailable title={t('common.bucket.savings')} />;
+  if (!member) return <UnavailableFrame title={t('common.bucket.savings')} />;
 
   const isOwner = member.id === viewer.id;
   const settingsAction = {

@@ -1,7 +1,7 @@
 import { type PropsWithChildren, useState } from 'react';
 
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { SwitchRow } from '@/components/form/SwitchRow';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -31,15 +31,12 @@ export function DeletionFrame({
         value={isAcknowledged}
         onChange={setIsAcknowledged}
       />
-      <ActionButtons
-        primary={{
-          label: t('settings.deletion.submit'),
-          variant: 'danger',
-          onPress: deletion.mutate,
-          isDisabled: !isAcknowledged,
-          isLoading: deletion.isPending,
-        }}
-        error={deletion.error}
+      <SubmitButtons
+        label={t('settings.deletion.submit')}
+        variant="danger"
+        onPress={deletion.mutate}
+        isDisabled={!isAcknowledged}
+        mutation={deletion}
       />
     </>
   );

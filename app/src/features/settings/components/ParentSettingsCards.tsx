@@ -1,5 +1,5 @@
 import { Card } from '@/components/ui/Card';
-import { SettingsLink } from '@/features/members/components/SettingsLink';
+import { SettingsLink } from '@/components/ui/SettingsLink';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';

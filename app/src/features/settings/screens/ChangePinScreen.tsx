@@ -1,14 +1,16 @@
 import { StackActions } from '@react-navigation/native';
+import { FormProvider } from 'react-hook-form';
 
 import { CodeField } from '@/components/form/CodeField';
-import { ActionButtons } from '@/components/layout/ActionButtons';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { Card } from '@/components/ui/Card';
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { NewPinFields } from '../components/NewPinFields';
 import { PinSavedFrame } from '../components/PinSavedFrame';
 import { useChangePinForm } from '../usePinForms';
 
@@ -23,13 +25,14 @@ export function ChangePinScreen() {
   if (pinChange.isSuccess) return <PinSavedFrame title={title} />;
 
   const footer = (
-    <ActionButtons
-      primary={{ label: t('common.save'), onPress: submitForm, isLoading: pinChange.isPending }}
+    <SubmitButtons
+      label={t('common.save')}
+      onPress={submitForm}
+      mutation={pinChange}
       secondary={{
         label: t('auth.pin.forgot'),
         onPress: () => navigation.dispatch(StackActions.replace('ResetPin')),
       }}
-      error={pinChange.error}
     />
   );
   return (
@@ -42,14 +45,9 @@ export function ChangePinScreen() {
           label={t('settings.pin.current')}
           autoFocus
         />
-        <CodeField
-          control={control}
-          name="newPin"
-          type="pin"
-          label={t('settings.pin.new')}
-          hint={t('auth.createFamily.pinHint')}
-        />
-        <CodeField control={control} name="repeatedPin" type="pin" label={t('settings.pin.repeated')} />
+        <FormProvider {...form}>
+          <NewPinFields />
+        </FormProvider>
       </Card>
     </ScreenFrame>
   );

@@ -4,7 +4,7 @@ import { findSuccessorParent, isFamilyOwner } from '@kaurimi/core/rules/members'
 
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconTextRow } from '@/features/members/components/IconTextRow';
+import { IconTextRow } from '@/components/ui/IconTextRow';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useHome } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';

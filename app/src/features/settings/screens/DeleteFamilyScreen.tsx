@@ -1,9 +1,9 @@
 import { DELETION_DEADLINE_DAYS, deletionEndpoints } from '@kaurimi/core/api/deletion';
 import { isFamilyOwner } from '@kaurimi/core/rules/members';
 
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { Button } from '@/components/ui/Button';
-import { IconTextRow } from '@/features/members/components/IconTextRow';
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
+import { IconTextRow } from '@/components/ui/IconTextRow';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';

@@ -1,14 +1,14 @@
 import { streakBasisSchema } from '@kaurimi/core/api/family';
-import { useController, useWatch } from 'react-hook-form';
+import { FormProvider, useController } from 'react-hook-form';
 
 import { ChoiceGroup } from '@/components/form/ChoiceGroup';
+import { CoinRateFields } from '@/components/form/CoinRateFields';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { TextField } from '@/components/form/TextField';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { Card } from '@/components/ui/Card';
-import { CoinRatePreview } from '@/features/auth/components/CoinRatePreview';
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';
 
@@ -19,39 +19,22 @@ export function FamilySettingsScreen() {
   const { hasParentRights } = useViewer();
   const { form, update, submitForm } = useFamilySettingsForm();
   const { control } = form;
-  const [coinRateText, currencyText] = useWatch({ control, name: ['coinRate', 'currencyCode'] });
   const { value: streakBasis, onChange: changeStreakBasis } = useController({
     control,
     name: 'streakBasis',
   }).field;
   if (!hasParentRights) return <UnavailableFrame title={t('settings.family.title')} />;
 
-  const footer = (
-    <ActionButtons
-      primary={{ label: t('common.save'), onPress: submitForm, isLoading: update.isPending }}
-      error={update.error}
-    />
-  );
+  const footer = <SubmitButtons label={t('common.save')} onPress={submitForm} mutation={update} />;
   return (
     <ScreenFrame title={t('settings.family.title')} footer={footer}>
       <Card>
         <TextField control={control} name="name" label={t('auth.createFamily.name')} autoCapitalize="words" />
       </Card>
       <Card title={t('auth.createFamily.coinsHeading')} description={t('settings.family.rateHint')}>
-        <TextField
-          control={control}
-          name="currencyCode"
-          label={t('auth.createFamily.currency')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <TextField
-          control={control}
-          name="coinRate"
-          label={t('auth.createFamily.coinRate')}
-          inputMode="decimal"
-        />
-        <CoinRatePreview coinRateText={coinRateText} currencyText={currencyText} />
+        <FormProvider {...form}>
+          <CoinRateFields />
+        </FormProvider>
       </Card>
       <Card>
         <ChoiceGroup

@@ -1,21 +1,20 @@
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { MemberRuleLinks } from '@/features/members/components/MemberRuleLinks';
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
+import { sortEarnersFirst } from '@/lib/sortEarnersFirst';
 
 export function MemberRulesScreen() {
   const { t } = useLocale();
   const { family, viewer, members } = useOverview();
   if (!viewer.hasParentRights) return <UnavailableFrame title={t('settings.memberRules.title')} />;
 
-  const earners = members.filter(({ role }) => role !== 'parent');
-  const parents = members.filter(({ role }) => role === 'parent');
   return (
     <ScreenFrame title={t('settings.memberRules.title')} subtitle={family.name}>
-      {[...earners, ...parents].map((member) => (
+      {sortEarnersFirst(members).map((member) => (
         <Card
           key={member.id}
           overline={t(`common.role.${member.role}`)}

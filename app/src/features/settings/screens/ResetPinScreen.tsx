@@ -1,8 +1,8 @@
-import { ActionButtons } from '@/components/layout/ActionButtons';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';
 
@@ -17,10 +17,7 @@ export function ResetPinScreen() {
   if (sendCode.data) return <ResetPinForm email={sendCode.data.email} />;
 
   const footer = (
-    <ActionButtons
-      primary={{ label: t('auth.email.submit'), onPress: sendCode.mutate, isLoading: sendCode.isPending }}
-      error={sendCode.error}
-    />
+    <SubmitButtons label={t('auth.email.submit')} onPress={sendCode.mutate} mutation={sendCode} />
   );
   return (
     <ScreenFrame title={t('settings.resetPin.title')} footer={footer}>

@@ -3,11 +3,11 @@ import { useState } from 'react';
 
 import { BaseTextInput } from '@/components/form/BaseTextInput';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
-import { ActionButtons } from '@/components/layout/ActionButtons';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { ListFrame } from '@/components/layout/ListFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
 
@@ -26,14 +26,11 @@ export function TimeZoneScreen() {
   const isDirty = timeZone !== family.timeZone;
   const deviceTimeZone = getCalendars()[0]?.timeZone ?? family.timeZone;
   const footer = (
-    <ActionButtons
-      primary={{
-        label: t('common.save'),
-        onPress: () => update.mutate({ timeZone }),
-        isLoading: update.isPending,
-        isDisabled: !isDirty,
-      }}
-      error={update.error}
+    <SubmitButtons
+      label={t('common.save')}
+      onPress={() => update.mutate({ timeZone })}
+      isDisabled={!isDirty}
+      mutation={update}
     />
   );
   return (

@@ -1,17 +1,17 @@
 import { requestEndpoints } from '@kaurimi/core/api/requests';
 
 import { Row } from '@/components/layout/Row';
+import { WrappingRow } from '@/components/layout/WrappingRow';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { Button } from '@/components/ui/Button';
 import { EmojiTile } from '@/components/ui/EmojiTile';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useActionQueue, useUnsyncedInputs } from '@/lib/queue/useActionQueue';
 
 import type { HeldRequest } from '../types';
-import { WrappingRow } from './WrappingRow';
 
 export function HeldRequestRow({ request }: { request: HeldRequest }) {
   const { id, title, subtitle, icon, isUnsynced } = request;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Row } from '@/components/layout/Row';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { Card } from '@/components/ui/Card';
 import { CoinAmount } from '@/components/ui/CoinAmount';
 import { ListRow } from '@/components/ui/ListRow';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 
 interface UnsyncedRecordCardProps {
   title: string;

@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 
+import { buildMemberChoices } from '@/components/form/buildMemberChoices';
+import { CheckboxChips } from '@/components/form/CheckboxChips';
 import { ChoiceGroup } from '@/components/form/ChoiceGroup';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useProfiles } from '@/lib/session/useOverview';
 
 import { ASSIGNMENT_MODES, type TaskFieldsProps } from '../taskFormSchema';
-import { CheckboxChips } from './CheckboxChips';
-import { buildMemberChoices } from './memberChoices';
 
 export function AssignmentFields({ control, isNewTask }: TaskFieldsProps & { isNewTask: boolean }) {
   const { t } = useLocale();
@@ -18,7 +18,7 @@ export function AssignmentFields({ control, isNewTask }: TaskFieldsProps & { isN
   });
   const { field: rotation, fieldState: rotationState } = useController({ control, name: 'rotationIds' });
   const memberChoices = buildMemberChoices(profiles);
-  const turnNames = rotation.value.map((memberId) => profiles.find(({ id }) => id === memberId)?.name);
+  const rotationNames = rotation.value.map((memberId) => profiles.find(({ id }) => id === memberId)?.name);
 
   const modeChoices = [
     {
@@ -54,8 +54,8 @@ export function AssignmentFields({ control, isNewTask }: TaskFieldsProps & { isN
         <CheckboxChips
           label={t('taskEditor.assignment.rotationMembers')}
           hint={
-            turnNames.length > 0
-              ? t('taskEditor.assignment.rotationOrder', { names: turnNames.join(', ') })
+            rotationNames.length > 0
+              ? t('taskEditor.assignment.rotationOrder', { names: rotationNames.join(', ') })
               : t('taskEditor.assignment.rotationHint')
           }
           error={rotationState.error?.message}

@@ -1,12 +1,13 @@
 import { MAX_REWARD } from '@kaurimi/core/rules/limits';
 import { useController, useWatch } from 'react-hook-form';
 
+import { rewardInputSchema } from '@/components/form/coinInputSchemas';
 import { EmojiPicker } from '@/components/form/EmojiPicker';
 import { TextField } from '@/components/form/TextField';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily } from '@/lib/session/useOverview';
 
-import { rewardInputSchema, type TaskFieldsProps } from '../taskFormSchema';
+import type { TaskFieldsProps } from '../taskFormSchema';
 
 export function BasicFields({ control }: TaskFieldsProps) {
   const { t, formatCoinValue } = useLocale();

@@ -1,12 +1,12 @@
 import { addDays, getWeekStart } from '@kaurimi/core/rules/calendar';
 import { useController } from 'react-hook-form';
 
+import { CheckboxChips } from '@/components/form/CheckboxChips';
 import { ChoiceGroup } from '@/components/form/ChoiceGroup';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
 
 import { isDailyMode, REPEAT_MODES, type RepeatMode, type TaskFieldsProps } from '../taskFormSchema';
-import { CheckboxChips } from './CheckboxChips';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 

@@ -5,7 +5,7 @@ import type { PropsWithChildren } from 'react';
 
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { SegmentedControl } from '@/components/form/SegmentedControl';
-import { ActionButtons } from '@/components/layout/ActionButtons';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { PulseOnChange } from '@/components/motion/PulseOnChange';
 import { AppText } from '@/components/ui/AppText';
@@ -43,18 +43,15 @@ export function StarterTaskPicker({ member, onAdded, children }: PropsWithChildr
           })}
         </AppText>
       </PulseOnChange>
-      <ActionButtons
-        primary={{
-          label: t('taskEditor.starter.submit', { count: selectedOptions.length }),
-          isLoading: creation.isPending,
-          isDisabled: selectedOptions.length === 0,
-          onPress: () => creation.mutate(selectedOptions),
-        }}
+      <SubmitButtons
+        label={t('taskEditor.starter.submit', { count: selectedOptions.length })}
+        isDisabled={selectedOptions.length === 0}
+        onPress={() => creation.mutate(selectedOptions)}
+        mutation={creation}
         secondary={{
           label: t('taskEditor.starter.writeOwn'),
           onPress: () => navigation.dispatch(StackActions.replace('TaskForm')),
         }}
-        error={creation.error}
       />
     </>
   );

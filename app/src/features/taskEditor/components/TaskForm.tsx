@@ -2,7 +2,7 @@ import type { Task } from '@kaurimi/core/api/tasks';
 import { useState } from 'react';
 
 import { DiscardGuard } from '@/components/form/DiscardGuard';
-import { ActionButtons } from '@/components/layout/ActionButtons';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { AppText } from '@/components/ui/AppText';
@@ -19,7 +19,7 @@ import { RepeatFields } from './RepeatFields';
 
 export function TaskForm({ task }: { task: Task | undefined }) {
   const { t } = useLocale();
-  const { form, saving, deletion, submitForm } = useTaskForm(task);
+  const { form, submission, deletion, submitForm } = useTaskForm(task);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { control, formState } = form;
 
@@ -31,13 +31,10 @@ export function TaskForm({ task }: { task: Task | undefined }) {
           {t('taskEditor.form.hasErrors')}
         </AppText>
       )}
-      <ActionButtons
-        primary={{
-          label: t(task ? 'common.save' : 'taskEditor.form.submit'),
-          onPress: submitForm,
-          isLoading: saving.isPending,
-        }}
-        error={saving.error}
+      <SubmitButtons
+        label={t(task ? 'common.save' : 'taskEditor.form.submit')}
+        onPress={submitForm}
+        mutation={submission}
       />
     </>
   );
@@ -65,17 +62,12 @@ export function TaskForm({ task }: { task: Task | undefined }) {
         <ConfirmSheet
           title={t('taskEditor.remove.title', { title: task.title })}
           message={t('taskEditor.remove.message')}
-          confirm={{
-            label: t('common.delete'),
-            variant: 'danger',
-            isLoading: deletion.isPending,
-            onPress: () => deletion.mutate(task),
-          }}
-          error={deletion.error}
+          confirm={{ label: t('common.delete'), variant: 'danger', onPress: () => deletion.mutate(task) }}
+          mutation={deletion}
           onClose={() => setIsConfirmingDeletion(false)}
         />
       )}
-      <DiscardGuard isDirty={formState.isDirty && !isConfirmingDeletion} mutation={saving} />
+      <DiscardGuard isDirty={formState.isDirty && !isConfirmingDeletion} mutation={submission} />
     </ScreenFrame>
   );
 }

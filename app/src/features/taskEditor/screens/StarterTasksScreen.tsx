@@ -1,23 +1,22 @@
 import { useState } from 'react';
 
-import { ChoiceGroup } from '@/components/form/ChoiceGroup';
+import { MemberChoice } from '@/components/form/MemberChoice';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
+import { useUnsyncedTasks } from '@/features/tasks/useUnsyncedTasks';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { buildMemberChoices } from '../components/memberChoices';
 import { StarterTaskPicker } from '../components/StarterTaskPicker';
-import { useUnsyncedNewTasks } from '../useUnsyncedNewTasks';
 
 export function StarterTasksScreen() {
   const { t } = useLocale();
   const navigation = useAppNavigation();
   const { viewer, profiles, tasks } = useOverview();
-  const existingTasks = [...tasks, ...useUnsyncedNewTasks()];
+  const existingTasks = [...tasks, ...useUnsyncedTasks()];
   const children = profiles.filter(({ role }) => role === 'child');
   const childrenWithoutTasks = children.filter(
     ({ id }) => !existingTasks.some((task) => task.assigneeId === id),
@@ -54,9 +53,9 @@ export function StarterTasksScreen() {
         <Notice tone="good" message={t('taskEditor.starter.addedFor', { name: previousChildName })} />
       )}
       {children.length > 1 && (
-        <ChoiceGroup
+        <MemberChoice
           label={t('common.role.child')}
-          choices={buildMemberChoices(children)}
+          members={children}
           value={child.id}
           onChange={setChildId}
         />

@@ -1,4 +1,4 @@
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
 import type { ScreenProps } from '@/navigation/types';

@@ -2,7 +2,7 @@ import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { ActionButtons } from '@/components/layout/ActionButtons';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { Notice } from '@/components/ui/Notice';
 import { corner } from '@/design/metrics';
 import { createStyleHook } from '@/design/theme';
@@ -37,15 +37,12 @@ export function CameraPreview({ onCapture }: { onCapture(photo: LocalPhoto): voi
           style={styles.camera}
         />
       </View>
-      <ActionButtons
-        primary={{
-          label: t('tasks.camera.capture'),
-          icon: 'camera',
-          onPress: () => cameraRef.current && capture.mutate(cameraRef.current),
-          isLoading: capture.isPending,
-          isDisabled: cameraStatus !== 'ready',
-        }}
-        error={capture.error}
+      <SubmitButtons
+        label={t('tasks.camera.capture')}
+        icon="camera"
+        onPress={() => cameraRef.current && capture.mutate(cameraRef.current)}
+        isDisabled={cameraStatus !== 'ready'}
+        mutation={capture}
       />
     </>
   );

@@ -12,7 +12,7 @@ import { useChecklist } from '../useChecklist';
 
 export function ChecklistCard({ task }: { task: Task }) {
   const { t } = useLocale();
-  const { checkedIndexes, toggleItem } = useChecklist(task);
+  const { checkedIndexes, toggleStep } = useChecklist(task);
   return (
     <Card title={t('tasks.detail.checklist')}>
       <View>
@@ -24,7 +24,7 @@ export function ChecklistCard({ task }: { task: Task }) {
               role="checkbox"
               label={item}
               aria-checked={isChecked}
-              onPress={() => toggleItem(index)}
+              onPress={() => toggleStep(index)}
               style={styles.item}
             >
               <Icon

@@ -2,9 +2,8 @@ import type { Member } from '@kaurimi/core/api/members';
 import type { Task } from '@kaurimi/core/api/tasks';
 import { useState } from 'react';
 
-import { ChoiceGroup } from '@/components/form/ChoiceGroup';
+import { MemberChoice } from '@/components/form/MemberChoice';
 import { ActionButtons } from '@/components/layout/ActionButtons';
-import { Avatar } from '@/components/ui/Avatar';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import { useTaskActions } from '../useTaskActions';
@@ -19,7 +18,7 @@ interface CompleteForMemberFormProps {
 export function CompleteForMemberForm({ task, members, onSubmitted }: CompleteForMemberFormProps) {
   const { t } = useLocale();
   const { completeTask } = useTaskActions();
-  // With several members nobody is preselected, so that a hurried tap cannot pay the wrong one.
+  // With several members nobody is preselected, so that an accidental tap cannot pay the wrong one.
   const [memberId, setMemberId] = useState(members.length === 1 ? members[0]?.id : undefined);
   const member = members.find(({ id }) => id === memberId);
 
@@ -30,14 +29,10 @@ export function CompleteForMemberForm({ task, members, onSubmitted }: CompleteFo
 
   return (
     <>
-      <ChoiceGroup
+      <MemberChoice
         label={t('tasks.completeFor.member')}
-        choices={members.map((choice) => ({
-          value: choice.id,
-          label: choice.name,
-          leading: <Avatar member={choice} size={28} />,
-        }))}
-        value={memberId}
+        members={members}
+        value={memberId ?? ''}
         onChange={setMemberId}
       />
       {member && <SplitTiles coins={task.reward} savePercent={member.savePercent} />}

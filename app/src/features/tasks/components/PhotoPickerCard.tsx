@@ -7,9 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { pickLibraryPhoto } from '@/lib/photos/preparePhoto';
 import type { LocalPhoto } from '@/lib/photos/types';
-import { useGuardedMutation } from '@/lib/useGuardedMutation';
+import { useLibraryPicker } from '@/lib/photos/useLibraryPicker';
 
 import { CameraButton } from './CameraButton';
 import { usePhotoStyles } from './photoStyles';
@@ -24,11 +23,7 @@ interface PhotoPickerCardProps {
 export function PhotoPickerCard({ photo, isRequired, isUploading, onChange }: PhotoPickerCardProps) {
   const photoStyles = usePhotoStyles();
   const { t } = useLocale();
-  const libraryPick = useGuardedMutation({
-    mutationFn: () => pickLibraryPhoto(),
-    onSuccess: (pickedPhoto) => pickedPhoto && onChange(pickedPhoto),
-    isRepeatable: true,
-  });
+  const picker = useLibraryPicker(onChange);
 
   if (photo) {
     const removeButton = (
@@ -71,11 +66,11 @@ export function PhotoPickerCard({ photo, isRequired, isUploading, onChange }: Ph
           style={styles.button}
           icon="images"
           label={t('tasks.photo.library')}
-          onPress={libraryPick.mutate}
-          isLoading={libraryPick.isPending}
+          onPress={picker.mutate}
+          isLoading={picker.isPending}
         />
       </Row>
-      {libraryPick.isError && <Notice tone="danger" message={t('tasks.photo.unreadable')} />}
+      {picker.isError && <Notice tone="danger" message={t('tasks.photo.unreadable')} />}
     </Card>
   );
 }

@@ -2,9 +2,9 @@ import type { CalendarDate } from '@kaurimi/core/rules/calendar';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/layout/Row';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Pill';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';
 

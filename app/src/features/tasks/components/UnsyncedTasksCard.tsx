@@ -1,9 +1,9 @@
 import { Row } from '@/components/layout/Row';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { Card } from '@/components/ui/Card';
 import { CoinAmount } from '@/components/ui/CoinAmount';
 import { EmojiTile } from '@/components/ui/EmojiTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 
 import type { UnsyncedTask } from '../useUnsyncedTasks';
 

@@ -2,8 +2,8 @@ import { Controller } from 'react-hook-form';
 
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { EmojiPicker } from '@/components/form/EmojiPicker';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { TextField } from '@/components/form/TextField';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -25,14 +25,11 @@ export function ProposeTaskScreen() {
       title={t('tasks.propose.title')}
       subtitle={t('tasks.propose.subtitle')}
       footer={
-        <ActionButtons
-          primary={{
-            label: t('tasks.propose.submit'),
-            icon: 'send',
-            onPress: submitForm,
-            isLoading: submission.isPending,
-          }}
-          error={submission.error}
+        <SubmitButtons
+          label={t('tasks.propose.submit')}
+          icon="send"
+          onPress={submitForm}
+          mutation={submission}
         />
       }
     >

@@ -7,11 +7,9 @@ import { CardHeading } from '@/components/ui/CardHeading';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useMatchingTasks } from '@/features/tasks/localTask';
-import { getTaskOwnerId } from '@/features/tasks/taskPermissions';
+import { getTaskOwnerId, isCompletedTask } from '@/features/tasks/taskPermissions';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';
-
-import { isCompletedTask } from '../useTodayTasks';
 
 /** An open-to-all task is optional, so it counts only once the viewer has claimed or completed it. */
 export function DayProgress({ tasks, today }: { tasks: Task[]; today: CalendarDate }) {

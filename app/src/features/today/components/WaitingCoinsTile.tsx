@@ -21,7 +21,7 @@ export function WaitingCoinsTile() {
   const completions = useWaitingCompletions();
   const coins = completions.reduce((sum, completion) => sum + completion.coins, 0);
 
-  function takeBackCompletion({ id, title }: WaitingCompletion): void {
+  function cancelCompletion({ id, title }: WaitingCompletion): void {
     cancelRequest(id, title);
     setIsSheetOpen(false);
   }
@@ -49,7 +49,7 @@ export function WaitingCoinsTile() {
             <WaitingCompletionRow
               key={completion.id}
               completion={completion}
-              onTakeBack={() => takeBackCompletion(completion)}
+              onCancel={() => cancelCompletion(completion)}
             />
           ))}
         </Sheet>

@@ -1,9 +1,9 @@
 import { Row } from '@/components/layout/Row';
-import { CoinAmount } from '@/components/ui/CoinAmount';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { Button } from '@/components/ui/Button';
+import { CoinAmount } from '@/components/ui/CoinAmount';
 import { EmojiTile } from '@/components/ui/EmojiTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily } from '@/lib/session/useOverview';
 
@@ -11,10 +11,10 @@ import type { WaitingCompletion } from '../useWaitingCompletions';
 
 interface WaitingCompletionRowProps {
   completion: WaitingCompletion;
-  onTakeBack(): void;
+  onCancel(): void;
 }
 
-export function WaitingCompletionRow({ completion, onTakeBack }: WaitingCompletionRowProps) {
+export function WaitingCompletionRow({ completion, onCancel }: WaitingCompletionRowProps) {
   const { t, formatInstant } = useLocale();
   const { timeZone } = useFamily();
   const { title, icon, coins, doneAt, isPendingSync } = completion;
@@ -28,7 +28,7 @@ export function WaitingCompletionRow({ completion, onTakeBack }: WaitingCompleti
           variant="plain"
           label={t('tasks.actions.takeBack')}
           accessibilityLabel={t('tasks.actions.takeBackLabel', { title })}
-          onPress={onTakeBack}
+          onPress={onCancel}
         />
       }
     >

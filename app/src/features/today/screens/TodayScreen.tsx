@@ -29,7 +29,7 @@ export function TodayScreen() {
       headerActions={<InboxButton />}
       items={tasks}
       today={today}
-      // In the footer it is visible at any scroll position, and moves no card under the finger.
+      // In the footer it is visible at any scroll position, and causes no layout shift in the list.
       footer={rewards.length > 0 && <RewardCelebration rewards={rewards} onDismiss={dismissRewards} />}
       afterItems={
         <>

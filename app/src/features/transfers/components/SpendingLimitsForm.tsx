@@ -1,11 +1,11 @@
 import type { Member } from '@kaurimi/core/api/members';
 
 import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { TextField } from '@/components/form/TextField';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { SaveFooter } from '@/features/spending/components/SaveFooter';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import { useSpendingLimitsForm } from '../useSpendingLimitsForm';
@@ -17,7 +17,7 @@ export function SpendingLimitsForm({ member }: { member: Member }) {
     <ScreenFrame
       title={t('transfers.limits.title')}
       subtitle={member.name}
-      footer={<SaveFooter mutation={submission} onPress={submitForm} />}
+      footer={<SubmitButtons label={t('common.save')} onPress={submitForm} mutation={submission} />}
     >
       <Card title={t('transfers.limits.dailyTitle')} description={t('transfers.limits.dailyDescription')}>
         <TextField

@@ -2,14 +2,14 @@ import type { MemberProfile } from '@kaurimi/core/api/members';
 import { Controller } from 'react-hook-form';
 
 import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { MemberChoice } from '@/components/form/MemberChoice';
+import { SubmitButtons } from '@/components/form/SubmitButtons';
 import { TextField } from '@/components/form/TextField';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { BalanceTiles } from '@/features/spending/components/BalanceTiles';
 import { DailyLimitTile } from '@/features/spending/components/DailyLimitTile';
-import { MemberChoice } from '@/features/spending/components/MemberChoice';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';
 
@@ -28,14 +28,11 @@ export function TransferForm({ recipients }: { recipients: MemberProfile[] }) {
   const footer = (
     <>
       {confirmation && !isDirty ? <Notice tone="good" message={confirmation} /> : null}
-      <ActionButtons
-        primary={{
-          label: t('transfers.send.submit'),
-          icon: 'paper-plane',
-          onPress: submitForm,
-          isLoading: submission.isPending,
-        }}
-        error={submission.error}
+      <SubmitButtons
+        label={t('transfers.send.submit')}
+        icon="paper-plane"
+        onPress={submitForm}
+        mutation={submission}
       />
     </>
   );

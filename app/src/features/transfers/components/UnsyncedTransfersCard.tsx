@@ -1,11 +1,11 @@
 import { transferEndpoints } from '@kaurimi/core/api/transfers';
 
 import { Row } from '@/components/layout/Row';
+import { PendingSyncPill } from '@/components/sync/PendingSyncPill';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { CoinAmount } from '@/components/ui/CoinAmount';
 import { ListRow } from '@/components/ui/ListRow';
-import { PendingSyncPill } from '@/features/sync/components/PendingSyncPill';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useUnsyncedInputs } from '@/lib/queue/useActionQueue';
 import { useProfiles } from '@/lib/session/useOverview';

@@ -1,6 +1,6 @@
-import { UnavailableFrame } from '@/features/members/components/UnavailableFrame';
-import { useManagedMember } from '@/features/members/useManagedMember';
+import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { useManagedMember } from '@/lib/session/useManagedMember';
 import type { ScreenProps } from '@/navigation/types';
 
 import { SpendingLimitsForm } from '../components/SpendingLimitsForm';

@@ -1,7 +1,8 @@
-import type { IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import type { Tone } from '@/design/palette';
+
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
 
 interface SettingsLinkProps {
   icon: IconName;

@@ -1,19 +1,17 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import { Button } from '@/components/ui/Button';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { useLocale } from '@/lib/i18n/useLocale';
+import { Button } from './Button';
+import { ErrorNotice } from './ErrorNotice';
 
 /** Renders nothing after the last page. */
-export function NextPageButton({ query }: { query: UseInfiniteQueryResult }) {
-  const { t } = useLocale();
+export function NextPageButton({ label, query }: { label: string; query: UseInfiniteQueryResult }) {
   if (!query.hasNextPage) return null;
   return (
     <>
       {query.isFetchNextPageError && <ErrorNotice error={query.error} />}
       <Button
         variant="outline"
-        label={t('history.showOlder')}
+        label={label}
         isLoading={query.isFetchingNextPage}
         onPress={query.fetchNextPage}
       />

@@ -1,6 +1,6 @@
 import type { Member } from '@kaurimi/core/api/members';
 
-import { useOverview } from '@/lib/session/useOverview';
+import { useOverview } from './useOverview';
 
 /** Returns undefined when the member was removed or the viewer has no parent rights. */
 export function useManagedMember(memberId: string | undefined): Member | undefined {

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { Button } from '@/components/ui/Button';
 import { useLocale } from '@/lib/i18n/useLocale';
+
+import { ConfirmSheet } from './ConfirmSheet';
 
 interface DeleteButtonProps {
   /** Also the title of the confirmation sheet. */

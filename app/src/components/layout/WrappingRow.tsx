@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Row } from '@/components/layout/Row';
+import { Row } from './Row';
 
 const MIN_CONTENT_WIDTH = 160;
 

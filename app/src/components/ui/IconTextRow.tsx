@@ -1,8 +1,9 @@
 import { Row } from '@/components/layout/Row';
-import { AppText } from '@/components/ui/AppText';
-import type { IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
 import type { Tone } from '@/design/palette';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
 
 /** One sentence of a list of steps or consequences. */
 export function IconTextRow({ icon, tone, text }: { icon: IconName; tone?: Tone; text: string }) {

@@ -1,9 +1,10 @@
 import { INVITE_CODE_LENGTH } from '@kaurimi/core/rules/limits';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { corner, space } from '@/design/metrics';
 import { createStyleHook } from '@/design/theme';
+
+import { AppText } from './AppText';
 
 const GROUP_LENGTH = INVITE_CODE_LENGTH / 2;
 

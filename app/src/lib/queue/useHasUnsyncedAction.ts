@@ -1,4 +1,4 @@
-import { useQueuedActions } from '@/lib/queue/useActionQueue';
+import { useQueuedActions } from './useActionQueue';
 
 /** True while a queued action that was not refused has `recordId` as its `:id` path parameter. */
 export function useHasUnsyncedAction(recordId: string): boolean {

@@ -6,10 +6,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/design/metrics';
-import { requestPinUnlock } from '@/features/auth/pinPromptStore';
 import { useLocale } from '@/lib/i18n/useLocale';
 import type { QueuedAction } from '@/lib/queue/actionQueue';
 import { useActionQueue, useQueuedActions } from '@/lib/queue/useActionQueue';
+import { requestPinUnlock } from '@/lib/session/pinPromptStore';
 
 // Sending these again could only repeat the refusal.
 const PERMANENT_REFUSAL_CODES = [

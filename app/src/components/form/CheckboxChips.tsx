@@ -1,9 +1,9 @@
-import { Chip } from '@/components/form/Chip';
-import type { Choice } from '@/components/form/ChoiceGroup';
-import { FieldFrame, type FieldFrameProps } from '@/components/form/FieldFrame';
 import { Row } from '@/components/layout/Row';
+import { toggleItem } from '@/lib/toggleItem';
 
-import { toggleItem } from '../toggleItem';
+import { Chip } from './Chip';
+import type { Choice } from './ChoiceGroup';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 interface CheckboxChipsProps<Value> extends FieldFrameProps {
   choices: Choice<Value>[];

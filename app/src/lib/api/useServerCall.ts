@@ -1,9 +1,9 @@
 import type { Endpoint, EndpointInput, EndpointResponse } from '@kaurimi/core/api/endpoint';
 
-import { hasErrorCode } from '@/lib/api/errors';
 import { useAccountScope } from '@/lib/session/accountScope';
+import { requestPinUnlock } from '@/lib/session/pinPromptStore';
 
-import { requestPinUnlock } from './pinPromptStore';
+import { hasErrorCode } from './errors';
 
 /**
  * For writes that need the server at once and are never queued, such as PIN-protected ones. The returned

@@ -1,10 +1,11 @@
-import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-/** Replaces a parents' screen when the viewer has no parent rights or its record was removed. */
+import { ScreenFrame } from './ScreenFrame';
+
+/** Replaces a screen whose record was removed, or that needs parent rights the viewer lacks. */
 export function UnavailableFrame({ title }: { title: string }) {
   const { t } = useLocale();
   const { hasParentRights } = useViewer();
@@ -13,9 +14,9 @@ export function UnavailableFrame({ title }: { title: string }) {
     <ScreenFrame title={title}>
       <EmptyState
         icon={hasParentRights ? 'search' : 'lock-closed'}
-        title={t('members.unavailable.title')}
+        title={t('common.unavailable.title')}
         message={t(hasParentRights ? 'refusals.notFound' : 'refusals.parentRequired')}
-        action={{ label: t('members.unavailable.action'), onPress: navigation.goBack }}
+        action={{ label: t('common.unavailable.action'), onPress: navigation.goBack }}
       />
     </ScreenFrame>
   );
