@@ -88,3 +88,10 @@ test('a lapsed family keeps the export button', async () => {
   await screen.findByText('Coins by week');
   expect(screen.getByRole('button', { name: 'Export CSV' })).toBeEnabled();
 });
+
+test('a free family can export its history before it is deleted', async () => {
+  backend.state.family.plan = 'free';
+  await renderApp(backend, backend.parent, { path: 'delete-family' });
+  await pressControl('Export the history first');
+  await waitFor(() => expect(mockFilesByUri.get(CSV_URI)).toEqual(CSV_BYTES));
+});

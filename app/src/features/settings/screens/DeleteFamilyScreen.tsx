@@ -3,17 +3,18 @@ import { isFamilyOwner } from '@kaurimi/core/rules/members';
 
 import { UnavailableFrame } from '@/components/layout/UnavailableFrame';
 import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { IconTextRow } from '@/components/ui/IconTextRow';
+import { useCsvExport } from '@/features/history/csv/useCsvExport';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useOverview } from '@/lib/session/useOverview';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { DeletionFrame } from '../components/DeletionFrame';
 
 export function DeleteFamilyScreen() {
   const { t } = useLocale();
   const { family, viewer, members } = useOverview();
-  const navigation = useAppNavigation();
+  const csvExport = useCsvExport();
   if (!viewer.hasParentRights) return <UnavailableFrame title={t('settings.deleteFamily.title')} />;
 
   const owner = members.find((member) => isFamilyOwner(family, member)) ?? viewer;
@@ -41,8 +42,10 @@ export function DeleteFamilyScreen() {
         variant="outline"
         icon="download-outline"
         label={t('settings.deleteFamily.export')}
-        onPress={() => navigation.navigate('History')}
+        isLoading={csvExport.isPending}
+        onPress={() => csvExport.mutate({})}
       />
+      <ErrorNotice error={csvExport.error} />
     </DeletionFrame>
   );
 }
