@@ -272,3 +272,12 @@ describe('the goal form', () => {
     expect(await screen.findByRole('heading', { name: 'Scooter' })).toBeOnTheScreen();
   });
 });
+
+test("a parent is offered no way to move another adult's goal coins", async () => {
+  const adult = buildMember({ name: 'Ben', role: 'adult', spendable: 40 });
+  backend.state.members.push(adult);
+  const goal = addGoal({ memberId: adult.id, saved: 10, parts: [buildPart(adult, 10)] });
+  await renderApp(backend, backend.parent, { path: `goal?goalId=${goal.id}` });
+  await screen.findByText('Bike');
+  expect(screen.queryAllByRole('button', { name: /Add coins|Take coins out/ })).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import { canManageGoal, findGoalPart } from '@kaurimi/core/rules/goals';
+import { canSpendCoinsOf } from '@kaurimi/core/rules/members';
 import { useState } from 'react';
 
 import { Card } from '@/components/ui/Card';
@@ -25,7 +26,7 @@ export function GoalOptionsCard({ goal, saver }: GoalSaverProps) {
   const closeAction = canManageGoal(goal, viewer) ? 'close' : 'leave';
   return (
     <Card overline={t('goals.detail.options')}>
-      {ownCoins > 0 && (
+      {ownCoins > 0 && canSpendCoinsOf(viewer, saver) && (
         <LockableRow
           icon="arrow-undo"
           title={t('goals.withdraw.title')}

@@ -1,5 +1,6 @@
 import type { Goal } from '@kaurimi/core/api/goals';
 import { canManageGoal } from '@kaurimi/core/rules/goals';
+import { canSpendCoinsOf } from '@kaurimi/core/rules/members';
 
 import { MemberChoice } from '@/components/form/MemberChoice';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
@@ -29,6 +30,7 @@ export function OpenGoalDetails({ goal }: { goal: Goal }) {
   const phase = useGoalPhase(goal);
   const { saver, savers, selectSaver } = useGoalSaver(goal);
   const isMutable = phase === 'saving' || phase === 'reached';
+  const canSpend = canSpendCoinsOf(viewer, saver);
   const MainAction = phase === 'reached' ? RedeemButton : DepositActions;
 
   return (
@@ -45,7 +47,7 @@ export function OpenGoalDetails({ goal }: { goal: Goal }) {
           />
         )
       }
-      footer={isMutable && <MainAction goal={goal} saver={saver} />}
+      footer={isMutable && canSpend && <MainAction goal={goal} saver={saver} />}
     >
       {isMutable && savers.length > 1 && (
         <MemberChoice
@@ -56,7 +58,7 @@ export function OpenGoalDetails({ goal }: { goal: Goal }) {
         />
       )}
       <GoalProgressCard goal={goal} saver={saver}>
-        {phase === 'saving' && <QuickDepositButtons goal={goal} saver={saver} />}
+        {canSpend && phase === 'saving' && <QuickDepositButtons goal={goal} saver={saver} />}
         {phase === 'reached' && <Notice tone="good" icon="gift" message={t('goals.redeem.hint')} />}
         {phase === 'redeeming' && <RedemptionNotice goal={goal} />}
       </GoalProgressCard>

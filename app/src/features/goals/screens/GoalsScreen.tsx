@@ -1,3 +1,4 @@
+import { canSpendCoinsOf } from '@kaurimi/core/rules/members';
 import { useState } from 'react';
 
 import { MemberFilter } from '@/components/form/MemberFilter';
@@ -25,6 +26,7 @@ export function GoalsScreen() {
   const [isReordering, setIsReordering] = useState(false);
   const saver = viewer.hasParentRights ? members.find(({ id }) => id === selectedId) : viewer;
   const goals = useOrderedGoals(saver?.id ?? null);
+  const canSpend = saver !== undefined && canSpendCoinsOf(viewer, saver);
   const canReorder = saver !== undefined && goals.length > 1;
 
   return (
@@ -42,7 +44,7 @@ export function GoalsScreen() {
       }
       items={goals}
       getItemKey={(goal) => goal.id}
-      renderItem={({ item }) => <GoalCard goal={item} saver={saver} />}
+      renderItem={({ item }) => <GoalCard goal={item} saver={canSpend ? saver : undefined} />}
       emptyState={
         <Card>
           <EmptyState

@@ -50,7 +50,9 @@ export function DeleteAccountScreen() {
     <DeletionFrame title={title} subtitle={user.email} endpoint={deletionEndpoints.deleteAccount}>
       <IconTextRow icon="log-out" tone="danger" text={t('settings.deleteAccount.access')} />
       <IconTextRow icon="trash" tone="danger" text={t('settings.deleteAccount.personalData')} />
-      {overview && <IconTextRow icon="wallet" tone="danger" text={t('settings.deleteAccount.membership')} />}
+      {overview && overview.viewer.role !== 'child' && (
+        <IconTextRow icon="wallet" tone="danger" text={t('settings.deleteAccount.membership')} />
+      )}
       {successor && isFamilyOwner(overview.family, overview.viewer) && (
         <IconTextRow icon="key" text={t('settings.deleteAccount.ownership', { name: successor.name })} />
       )}
