@@ -7,7 +7,11 @@ import { Sheet } from '@/components/layout/Sheet';
 import { LocaleProvider } from '@/lib/i18n/LocaleProvider';
 
 // The library's mock renders a sheet in place, without the portal that these tests depend on.
-jest.unmock('@gorhom/bottom-sheet');
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  // The real one needs a native view handle.
+  BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
+}));
 
 function Providers({ children }) {
   return (

@@ -1,15 +1,10 @@
 import { RefusalError, refusals } from '@kaurimi/core/api/refusals';
 import { LIVE_CHANGE_MESSAGE } from '@kaurimi/core/api/system';
 import { getTranslator } from '@kaurimi/core/i18n/translator';
-import { act } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { registerDefaultHandlers } from './defaultHandlers';
 import { buildFamily, buildMember, NOW } from './records';
-
-const heldReplyReleases = [];
-// A request that never settles would keep its timers, and so the Jest worker, alive.
-afterEach(() => act(async () => heldReplyReleases.splice(0).forEach((releaseReplies) => releaseReplies())));
 
 function matchPath(pathTemplate, url) {
   const match = new RegExp(`^${pathTemplate.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(url);
@@ -56,7 +51,6 @@ export function createMemoryBackend() {
     holdReplies() {
       let releaseReplies;
       replyGate = new Promise((resolve) => (releaseReplies = resolve));
-      heldReplyReleases.push(releaseReplies);
       return releaseReplies;
     },
     sendLiveUpdate: () => sockets.forEach((socket) => socket.onmessage({ data: LIVE_CHANGE_MESSAGE })),

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 // Native modules have no implementation under Jest. Where a package ships a mock, that mock is used.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -32,8 +33,10 @@ jest.mock('expo-secure-store', () => {
 configure({ asyncUtilTimeout: 30_000 });
 
 // Lists, tabs and React Query update state from timers. Fake timers advance only inside Testing Library's
-// waits, so none fires outside act().
+// waits, so none fires between a test's steps.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+// userEvent also advances the timers, and does so outside act().
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 beforeEach(async () => {
   // The previous test's throttled cache write would otherwise reach this test's storage.
