@@ -122,6 +122,15 @@ describe('task form', () => {
 });
 
 describe('starter tasks', () => {
+  test.each([
+    ['×1', 1],
+    ['×5', 0],
+  ])('reward size %s shows %d hint about rewards that save nothing', async (size, expectedCount) => {
+    await renderApp(backend, backend.parent, { path: 'starter-tasks' });
+    await pressControl(size, 'radio');
+    expect(screen.queryAllByText('At 20%, the smallest rewards save nothing.')).toHaveLength(expectedCount);
+  });
+
   test('a larger reward size raises the weekly cost', async () => {
     await renderApp(backend, backend.parent, { path: 'starter-tasks' });
     await pressControl('×5', 'radio');

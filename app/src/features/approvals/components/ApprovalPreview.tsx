@@ -6,6 +6,7 @@ import { CoinAmount } from '@/components/ui/CoinAmount';
 import { Notice } from '@/components/ui/Notice';
 import { RemotePhoto } from '@/components/ui/RemotePhoto';
 import { StatTile } from '@/components/ui/StatTile';
+import { BUCKET_TONES } from '@/design/bucketTones';
 import { corner } from '@/design/metrics';
 import { createStyleHook } from '@/design/theme';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -57,10 +58,13 @@ export function ApprovalPreview({ request, coins, savePercent }: ApprovalPreview
         />
       )}
       <Row gap="sm" align="stretch" wrap>
-        <StatTile tone="accent" label={t('common.bucket.spendable')}>
+        <StatTile tone={BUCKET_TONES.spendable} label={t('common.bucket.spendable')}>
           <CoinAmount coins={split.spendable} variant="title" isSigned />
         </StatTile>
-        <StatTile tone="good" label={t('approvals.sheet.savings', { percent: formatPercent(savePercent) })}>
+        <StatTile
+          tone={BUCKET_TONES.savings}
+          label={t('approvals.sheet.savings', { percent: formatPercent(savePercent) })}
+        >
           <CoinAmount coins={split.savings} variant="title" isSigned />
         </StatTile>
       </Row>

@@ -31,7 +31,7 @@ export function MemberBalanceRow({ member }: { member: Member }) {
       accessibilityLabel={[member.name, ...balanceTexts].join(', ')}
       onPress={() => navigation.navigate('MemberOverview', { memberId: member.id })}
     >
-      <Row wrap style={styles.balances}>
+      <Row gap="sm" wrap style={styles.balances}>
         {balances.map(({ label, coins }) => (
           <View key={label} style={styles.balance}>
             <AppText variant="label" color="secondary">
@@ -49,5 +49,6 @@ export function MemberBalanceRow({ member }: { member: Member }) {
 
 const styles = StyleSheet.create({
   balances: { rowGap: space.xs },
-  balance: { minWidth: 88, flexShrink: 1 },
+  // Three balances fit one line of a 360-point screen.
+  balance: { minWidth: 62, flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { CoinAmount } from '@/components/ui/CoinAmount';
 import { StatTile } from '@/components/ui/StatTile';
+import { BUCKET_TONES } from '@/design/bucketTones';
 import { RankPill } from '@/features/achievements/components/RankPill';
 import { StreakPill } from '@/features/achievements/components/StreakPill';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -21,9 +22,9 @@ export function MemberBalancesCard({ member }: { member: Member }) {
   const { t, formatCoinValue } = useLocale();
   const family = useFamily();
   const balances = [
-    { bucket: 'spendable', tone: 'accent', coins: member.spendable },
-    { bucket: 'savings', tone: 'good', coins: member.savings },
-    { bucket: 'goal', tone: 'neutral', coins: member.goalBalance },
+    { bucket: 'spendable', coins: member.spendable },
+    { bucket: 'savings', coins: member.savings },
+    { bucket: 'goal', coins: member.goalBalance },
   ] as const;
   return (
     <Card>
@@ -39,14 +40,14 @@ export function MemberBalancesCard({ member }: { member: Member }) {
       <Row gap="sm" align="stretch" wrap>
         {balances
           .filter(({ bucket, coins }) => bucket !== 'goal' || coins > 0)
-          .map(({ bucket, tone, coins }) => (
+          .map(({ bucket, coins }) => (
             <Row
               key={bucket}
               align="stretch"
               style={coins > MAX_HALF_WIDTH_COINS ? styles.fullWidth : styles.halfWidth}
             >
               <StatTile
-                tone={tone}
+                tone={BUCKET_TONES[bucket]}
                 label={t(`common.bucket.${bucket}`)}
                 note={formatCoinValue(coins, family)}
               >

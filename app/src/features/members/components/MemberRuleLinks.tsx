@@ -31,9 +31,9 @@ export function MemberRuleLinks({ member }: { member: Member }) {
       <SettingsLink
         icon="trending-up"
         tone="good"
-        title={t('members.links.savings')}
+        title={t('savings.settings.title')}
         subtitle={savingsSummary}
-        accessibilityLabel={[name, t('members.links.savings'), savingsSummary].join(', ')}
+        accessibilityLabel={[name, t('savings.settings.title'), savingsSummary].join(', ')}
         onPress={() => navigation.navigate('SavingsSettings', { memberId })}
       />
       <SettingsLink

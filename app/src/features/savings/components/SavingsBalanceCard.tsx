@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { CoinAmount } from '@/components/ui/CoinAmount';
 import { Notice } from '@/components/ui/Notice';
 import { StatTile } from '@/components/ui/StatTile';
+import { BUCKET_TONES } from '@/design/bucketTones';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily } from '@/lib/session/useOverview';
 
@@ -30,10 +31,10 @@ export function SavingsBalanceCard({ member, children }: PropsWithChildren<{ mem
       </Column>
       {children}
       <Row gap="sm" align="stretch" wrap>
-        <StatTile label={t('common.bucket.spendable')} tone="warning">
+        <StatTile label={t('common.bucket.spendable')} tone={BUCKET_TONES.spendable}>
           <CoinAmount coins={member.spendable} variant="heading" />
         </StatTile>
-        <StatTile label={t('common.bucket.goal')} tone="accent">
+        <StatTile label={t('common.bucket.goal')} tone={BUCKET_TONES.goal}>
           <CoinAmount coins={member.goalBalance} variant="heading" />
         </StatTile>
       </Row>

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { CoinAmount } from '@/components/ui/CoinAmount';
 import { Notice } from '@/components/ui/Notice';
 import { StatTile } from '@/components/ui/StatTile';
+import { BUCKET_TONES } from '@/design/bucketTones';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useViewer } from '@/lib/session/useOverview';
 
@@ -26,12 +27,12 @@ export function SavingsMovePreview({ spendable, savings, isChanged }: SavingsMov
     <Column gap="sm">
       <AppText variant="captionStrong">{t(isChanged ? 'savings.move.after' : 'savings.move.before')}</AppText>
       <Row gap="sm" align="stretch" wrap>
-        <StatTile label={t('common.bucket.spendable')} tone="warning">
+        <StatTile label={t('common.bucket.spendable')} tone={BUCKET_TONES.spendable}>
           <CoinAmount coins={spendable} variant="heading" />
         </StatTile>
         <StatTile
           label={t('common.bucket.savings')}
-          tone="good"
+          tone={BUCKET_TONES.savings}
           note={viewer.interestBasisPoints > 0 ? interestNote : undefined}
         >
           <CoinAmount coins={savings} variant="heading" />

@@ -1,4 +1,5 @@
-import type { MemberProfile } from '@kaurimi/core/api/members';
+import type { Member } from '@kaurimi/core/api/members';
+import { splitReward } from '@kaurimi/core/rules/split';
 import { AGE_GROUPS, calculateWeeklyCoins } from '@kaurimi/core/rules/starterTasks';
 import { StackActions } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
@@ -10,6 +11,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { PulseOnChange } from '@/components/motion/PulseOnChange';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useFamily } from '@/lib/session/useOverview';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -20,18 +22,22 @@ import { StarterTaskRow } from './StarterTaskRow';
 const REWARD_MULTIPLIERS = [1, 2, 5, 10];
 
 interface StarterTaskPickerProps {
-  member: MemberProfile;
+  member: Member;
   onAdded(): void;
 }
 
 /** `children` are shown above the age groups. */
 export function StarterTaskPicker({ member, onAdded, children }: PropsWithChildren<StarterTaskPickerProps>) {
-  const { t, formatCoinValue } = useLocale();
+  const { t, formatCoinValue, formatPercent } = useLocale();
   const family = useFamily();
   const navigation = useAppNavigation();
   const starterTasks = useStarterTasks(member, onAdded);
   const { selectedOptions, creation } = starterTasks;
   const weeklyCoins = calculateWeeklyCoins(selectedOptions);
+
+  const roundsSavingsToZero =
+    member.savePercent > 0 &&
+    selectedOptions.some(({ reward }) => splitReward(reward, member.savePercent).savings === 0);
 
   const footer = (
     <>
@@ -91,6 +97,12 @@ export function StarterTaskPicker({ member, onAdded, children }: PropsWithChildr
           onChange={starterTasks.setRewardMultiplier}
         />
       </FieldFrame>
+      {roundsSavingsToZero && (
+        <Notice
+          tone="neutral"
+          message={t('taskEditor.starter.savesNothing', { percent: formatPercent(member.savePercent) })}
+        />
+      )}
     </ScreenFrame>
   );
 }

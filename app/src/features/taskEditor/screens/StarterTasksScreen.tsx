@@ -15,9 +15,9 @@ import { StarterTaskPicker } from '../components/StarterTaskPicker';
 export function StarterTasksScreen() {
   const { t } = useLocale();
   const navigation = useAppNavigation();
-  const { viewer, profiles, tasks } = useOverview();
+  const { viewer, members, tasks } = useOverview();
   const existingTasks = [...tasks, ...useUnsyncedTasks()];
-  const children = profiles.filter(({ role }) => role === 'child');
+  const children = members.filter(({ role }) => role === 'child');
   const childrenWithoutTasks = children.filter(
     ({ id }) => !existingTasks.some((task) => task.assigneeId === id),
   );

@@ -2,9 +2,10 @@ import { Row } from '@/components/layout/Row';
 import { PulseOnChange } from '@/components/motion/PulseOnChange';
 import { AppText } from '@/components/ui/AppText';
 import { StatTile } from '@/components/ui/StatTile';
+import { BUCKET_TONES } from '@/design/bucketTones';
 import { useLocale } from '@/lib/i18n/useLocale';
 
-import { BUCKET_TONES, Jar, type JarBucket } from './Jar';
+import { Jar, type JarBucket } from './Jar';
 
 /** The jar gains one coin at each of these balances. */
 const JAR_FILL_THRESHOLDS = [1, 5, 10, 25, 50, 100, 250, 500];

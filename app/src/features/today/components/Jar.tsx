@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
+import { BUCKET_TONES } from '@/design/bucketTones';
 import { usePalette } from '@/design/theme';
 
 import { JarCoin } from './JarCoin';
 
-export const BUCKET_TONES = { spendable: 'accent', savings: 'good' } as const;
-export type JarBucket = keyof typeof BUCKET_TONES;
+export type JarBucket = 'spendable' | 'savings';
 
 // Geometry is in viewBox units.
 const VIEW_BOX = { width: 64, height: 76 };

@@ -5,10 +5,11 @@ import { StyleSheet } from 'react-native';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
+import { BUCKET_TONES } from '@/design/bucketTones';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { useLocale } from '@/lib/i18n/useLocale';
 
-import { BUCKET_TONES, Jar, JAR_CAPACITY, type JarBucket } from './Jar';
+import { Jar, JAR_CAPACITY, type JarBucket } from './Jar';
 
 const BUCKETS: JarBucket[] = ['spendable', 'savings'];
 

@@ -1,0 +1,1 @@
+export const BUCKET_TONES = { spendable: 'accent', savings: 'good', goal: 'neutral' } as const;
