@@ -45,4 +45,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 120_000,
   maxWorkers: 2,
+  // A worker's heap grows with each file, and Jest force-exits a worker that needs over 500 ms to stop.
+  workerIdleMemoryLimit: '700MB',
 };

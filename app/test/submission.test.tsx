@@ -6,7 +6,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createMemoryBackend } from './support/memoryBackend';
 import { buildPage, buildRequest, buildTask } from './support/records';
-import { advanceTime, doubleTapButton, fillField, pressControl, renderApp } from './support/renderApp';
+import { advanceTime, fillField, pressControl, renderApp } from './support/renderApp';
 
 const SYNC_DURATION_MS = 5_000;
 
@@ -18,6 +18,15 @@ beforeEach(() => {
 async function fillTaskForm() {
   await renderApp(backend, backend.parent, { path: 'task-form' });
   await fillField('Title', 'Set the table');
+}
+
+/** The second tap arrives before the first one's reply, and before the button renders as disabled. */
+async function doubleTapButton(label) {
+  const button = await screen.findByLabelText(label);
+  const releaseReplies = backend.holdReplies();
+  await act(async () => fireEvent.press(button));
+  await act(async () => fireEvent.press(button));
+  await act(async () => releaseReplies());
 }
 
 async function countSyncedCalls(endpoint) {

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createApp } from '@/createApp';
@@ -23,13 +23,6 @@ export async function renderApp(backend, member = undefined, { path = '', ...ser
 
 export async function pressControl(name, role = 'button') {
   await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-/** The second tap arrives before any timer fires, and so before a mutation renders as pending. */
-export async function doubleTapButton(label) {
-  const button = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(button));
-  await act(async () => fireEvent.press(button));
 }
 
 export function advanceTime(durationMs) {
