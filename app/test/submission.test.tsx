@@ -20,7 +20,7 @@ async function fillTaskForm() {
   await fillField('Title', 'Set the table');
 }
 
-/** The second tap arrives before the first one's reply, and before the button renders as disabled. */
+/** The second tap arrives before the first one's reply. */
 async function doubleTapButton(label) {
   const button = await screen.findByLabelText(label);
   const releaseReplies = backend.holdReplies();
