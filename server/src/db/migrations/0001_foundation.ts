@@ -215,6 +215,8 @@ export const foundationSchema = sql`
   );
   create index requests_family on requests (family_id, sequence);
   create index requests_pending on requests (family_id, sequence) where status = 'pending';
+  create index requests_unapproved on requests (family_id, status, sequence) where status in ('rejected', 'cancelled');
+  create index requests_by_type on requests (family_id, type, sequence) where type <> 'completion';
   create index requests_member_work on requests (member_id, work_date);
   create index requests_member_approvals on requests (member_id, approved_on) where approved_on is not null;
   -- The last key is null for rejected and cancelled rows and for other types; nulls never conflict.

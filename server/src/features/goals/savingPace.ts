@@ -4,6 +4,7 @@ import { type DailyCoins, calculateWeeklyPace, PACE_WINDOW_DAYS } from '@kaurimi
 import { getDayStartInstant, getLocalDate } from '@kaurimi/core/rules/timeZone';
 
 import type { FamilyContext } from '../../context/types';
+import { buildFamilyFilter } from '../../db/familyFilter';
 import type { MemberRow } from '../../db/tables';
 import { listAllowances } from '../allowances/queries';
 import type { GoalRow } from './tables';
@@ -15,7 +16,7 @@ async function listRecentRows(context: FamilyContext, goal: GoalRow, saver: Memb
   const rows = await context.db
     .selectFrom('transactions')
     .select(['memberId', 'kind', 'bucket', 'causeType', 'coins', 'createdAt'])
-    .where('familyId', '=', familyId)
+    .where(buildFamilyFilter(familyId))
     .where('createdAt', '>=', windowStart.toISOString())
     .where((eb) =>
       eb.or([

@@ -12,7 +12,8 @@ import type { MemberContext } from '../../context/types';
 import type { TransactionRow } from '../../db/tables';
 import { listTransactions, type TransactionKey } from './queries';
 
-const BATCH_SIZE = 1000;
+// Small enough for a batch to be collected by the young-generation GC, which keeps the heap from growing.
+const BATCH_SIZE = 250;
 const COLUMNS = ['date', 'member', 'kind', 'bucket', 'coins', 'description', 'note'] as const;
 const CSV_OPTIONS: Options = {
   record_delimiter: 'windows',

@@ -5,6 +5,7 @@ import { getDayStartInstant } from '@kaurimi/core/rules/timeZone';
 import { sql } from 'kysely';
 
 import type { FamilyContext } from '../../context/types';
+import { buildFamilyFilter } from '../../db/familyFilter';
 
 interface PeriodSums extends ReportTotals {
   periodIndex: number;
@@ -22,7 +23,7 @@ async function queryPeriodSums(
     select width_bucket(earned_on, ${startDates}::date[]) - 1 as period_index,
       sum(coins) as earned, 0 as spent, 0 as saved
     from transactions
-    where family_id = ${family.id} and earned_on >= ${startDates[0]} and ${memberCondition}
+    where ${buildFamilyFilter(family.id)} and earned_on >= ${startDates[0]} and ${memberCondition}
     group by period_index
     union all
     select width_bucket(created_at, ${startInstants}::timestamptz[]) - 1 as period_index,
@@ -32,7 +33,7 @@ async function queryPeriodSums(
         where bucket <> 'spendable' and cause_type not in ('goalRedemption', 'goalChipIn')
       ), 0) as saved
     from transactions
-    where family_id = ${family.id} and created_at >= ${startInstants[0]} and ${memberCondition}
+    where ${buildFamilyFilter(family.id)} and created_at >= ${startInstants[0]} and ${memberCondition}
     group by period_index
   `.execute(db);
   return rows;

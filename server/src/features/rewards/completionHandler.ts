@@ -10,7 +10,7 @@ import type { RequestRow } from '../requests/tables';
 import type { RequestHandler } from '../requests/types';
 import { setTaskCompletedAt } from '../tasks/queries';
 import { payWithAutoSave, reversePayment } from './splitPayment';
-import { recalculateStreak, recordStreakDate } from './streaks';
+import { recordStreakDate, removeStreakDate } from './streaks';
 
 export const completionHandler: RequestHandler = {
   async approve(context, request, options) {
@@ -55,7 +55,7 @@ export async function reverseCompletion(context: MemberWriteContext, request: Re
     const areCoinsSpent = error instanceof RefusalError && error.refusal === refusals.insufficientBalance;
     throw areCoinsSpent ? new RefusalError(requestRefusals.undoCoinsSpent, { name: member.name }) : error;
   }
-  await recalculateStreak(context, member);
+  await removeStreakDate(context, member, request);
   setTaskCompletedAt(context, request, null);
   revertChallengeProgress(context, request);
   notifyMembers(context, [member], {

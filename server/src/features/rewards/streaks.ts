@@ -11,6 +11,7 @@ import {
 import type { FamilyContext, FamilyWriteContext } from '../../context/types';
 import { defineStatement } from '../../db/connection';
 import type { MemberRow } from '../../db/tables';
+import type { RequestRow } from '../requests/tables';
 import { awardStreakBadges } from './badges';
 
 const INITIAL_DATE_LIMIT = 64;
@@ -31,12 +32,16 @@ function saveStreak(context: FamilyWriteContext, member: MemberRow, streak: Stre
   context.pipelineStatement(updateStreak, [member.id, streak.streakDays, streak.lastCompletionDate]);
 }
 
+function getStreakColumn({ family }: FamilyContext) {
+  return family.streakBasis === 'work' ? 'workDate' : 'approvedOn';
+}
+
 async function listLatestStreakDates(
   context: FamilyContext,
   member: MemberRow,
   limit: number,
 ): Promise<CalendarDate[]> {
-  const column = context.family.streakBasis === 'work' ? 'workDate' : 'approvedOn';
+  const column = getStreakColumn(context);
   const rows = await context.db
     .selectFrom('requests')
     .select((eb) => eb.ref(column).$notNull().as('date'))
@@ -80,4 +85,20 @@ export async function recordStreakDate(
   const previousStreakDays = member.streakDays;
   saveStreak(context, member, extendStreak(member, date, createPausePredicate(context, member)));
   await awardStreakBadges(context, member, previousStreakDays, member.streakDays);
+}
+
+/** Uncounts an undone approval. `completion` holds its former values; the stored row is already pending. */
+export async function removeStreakDate(
+  context: FamilyWriteContext,
+  member: MemberRow,
+  completion: Pick<RequestRow, 'workDate' | 'approvedOn'>,
+): Promise<void> {
+  const date = completion[getStreakColumn(context)];
+  if (date !== member.lastCompletionDate || member.streakDays === 1)
+    return recalculateStreak(context, member);
+
+  // Only the last day of the run is affected, so the rest need not be read.
+  const [lastCompletionDate = null] = await listLatestStreakDates(context, member, 1);
+  const streakDays = lastCompletionDate === date ? member.streakDays : member.streakDays - 1;
+  saveStreak(context, member, { streakDays, lastCompletionDate });
 }

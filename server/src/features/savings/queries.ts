@@ -1,5 +1,6 @@
 import type { InterestPeriod } from '@kaurimi/core/api/members';
 import type { InterestSummary, SavingsSnapshot } from '@kaurimi/core/api/savings';
+import { transactionKindSchema } from '@kaurimi/core/api/transactions';
 import { listRecentPeriodStarts } from '@kaurimi/core/rules/calendar';
 import { calculateMemberInterest } from '@kaurimi/core/rules/interest';
 import { splitBalanceHistory } from '@kaurimi/core/rules/savingsHistory';
@@ -26,7 +27,7 @@ const selectHistory = defineStatement<HistoryRow>(
      select width_bucket(created_at, $3::timestamptz[]) - 1 as index, sum(coins) as "netChange",
        coalesce(sum(coins) filter (where kind = 'interest'), 0) as interest
      from transactions
-     where family_id = $1 and member_id = $2 and bucket <> 'spendable' and not is_chip_in and created_at >= $4
+     where kind = any($1) and member_id = $2 and bucket <> 'spendable' and not is_chip_in and created_at >= $4
      group by 1
    )
    select savings + goal_balance as balance, coalesce(total_interest, 0) as "totalInterest",
@@ -55,7 +56,8 @@ export async function listSavingsHistory(
   const startDates = listRecentPeriodStarts(period, context.today, HISTORY_PERIOD_COUNT);
   const startInstants = startDates.map((date) => getDayStartInstant(date, context.family.timeZone));
   const [row] = await context.runStatement(selectHistory, [
-    context.family.id,
+    // Listing every kind lets the scan use the primary key (member_id, kind, created_at).
+    transactionKindSchema.options,
     member.id,
     startInstants,
     startInstants[0],
