@@ -27,3 +27,5 @@ export function useDepositLimits({ goal, saver }: GoalSaverProps) {
   const missingCoins = countMissingCoins({ target: goal.target, saved: goal.saved + coinChange });
   return { availableCoins, defaultSource, missingCoins };
 }
+
+export type DepositLimits = ReturnType<typeof useDepositLimits>;

@@ -5,10 +5,12 @@ import { useServerCall } from '@/lib/api/useServerCall';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
+import { useUnsyncedGoalState } from '../useUnsyncedGoalState';
 import { MovePreview } from './MovePreview';
 
 export function CancelChipInSheet({ goal, onClose }: { goal: Goal; onClose(): void }) {
   const { t } = useLocale();
+  const { coinChange } = useUnsyncedGoalState(goal.id);
   const callServer = useServerCall();
   const cancellation = useGuardedMutation({
     mutationFn: () => callServer(goalEndpoints.cancelChipIn, { params: { id: goal.id } }),
@@ -22,7 +24,7 @@ export function CancelChipInSheet({ goal, onClose }: { goal: Goal; onClose(): vo
       mutation={cancellation}
       onClose={onClose}
     >
-      <MovePreview goal={goal} coins={-goal.chipInCoins} />
+      <MovePreview goal={goal} queuedCoins={coinChange} coins={-goal.chipInCoins} />
     </ConfirmSheet>
   );
 }

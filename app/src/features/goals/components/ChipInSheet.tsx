@@ -10,6 +10,7 @@ import { useFamily } from '@/lib/session/useOverview';
 import { useGuardedMutation } from '@/lib/useGuardedMutation';
 
 import { useCoinAmountForm } from '../useCoinAmountForm';
+import { useUnsyncedGoalState } from '../useUnsyncedGoalState';
 import { AmountFields } from './AmountFields';
 import { MovePreview } from './MovePreview';
 
@@ -22,6 +23,7 @@ function ChipInForm({ goal, onClose }: ChipInSheetProps) {
   const { t, formatCoinValue } = useLocale();
   const family = useFamily();
   const callServer = useServerCall();
+  const { coinChange } = useUnsyncedGoalState(goal.id);
   const missingCoins = countMissingCoins(goal);
   const form = useCoinAmountForm({
     maxCoins: missingCoins,
@@ -38,7 +40,7 @@ function ChipInForm({ goal, onClose }: ChipInSheetProps) {
   });
   return (
     <>
-      <MovePreview goal={goal} coins={form.coins} />
+      <MovePreview goal={goal} queuedCoins={coinChange} coins={form.coins} />
       <AmountFields form={form} amounts={listQuickAmounts(Infinity, missingCoins)} />
       <SubmitButtons
         label={form.coins > 0 ? confirmLabel : t('goals.chipIn.title')}

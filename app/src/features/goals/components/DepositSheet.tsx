@@ -3,7 +3,6 @@ import { listQuickAmounts } from '@kaurimi/core/rules/goalDeposit';
 import { useState } from 'react';
 
 import { ChoiceGroup } from '@/components/form/ChoiceGroup';
-import { ActionButtons } from '@/components/layout/ActionButtons';
 import { Sheet } from '@/components/layout/Sheet';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -12,8 +11,10 @@ import { useViewer } from '@/lib/session/useOverview';
 
 import type { GoalSheetProps } from '../types';
 import { useCoinAmountForm } from '../useCoinAmountForm';
-import { useDepositLimits } from '../useDepositLimits';
+import { type DepositLimits, useDepositLimits } from '../useDepositLimits';
+import { useUnsyncedGoalState } from '../useUnsyncedGoalState';
 import { AmountFields } from './AmountFields';
+import { ConfirmAmountButton } from './ConfirmAmountButton';
 import { DepositNotices } from './DepositNotices';
 import { MovePreview } from './MovePreview';
 
@@ -21,11 +22,16 @@ interface DepositSheetProps extends GoalSheetProps {
   initialCoins?: number;
 }
 
-function DepositForm({ goal, saver, initialCoins, onClose }: DepositSheetProps) {
+interface DepositFormProps extends DepositSheetProps {
+  limits: DepositLimits;
+  queuedCoins: number;
+}
+
+function DepositForm({ goal, saver, initialCoins, limits, queuedCoins, onClose }: DepositFormProps) {
   const { t } = useLocale();
   const viewer = useViewer();
   const enqueueOnce = useEnqueueOnce(onClose);
-  const { availableCoins, defaultSource, missingCoins } = useDepositLimits({ goal, saver });
+  const { availableCoins, defaultSource, missingCoins } = limits;
   const [source, setSource] = useState(defaultSource);
   const sourceCoins = availableCoins[source];
   const amounts = listQuickAmounts(sourceCoins, missingCoins);
@@ -55,7 +61,7 @@ function DepositForm({ goal, saver, initialCoins, onClose }: DepositSheetProps) 
     return <Notice message={t('goals.deposit.noCoins')} />;
   return (
     <>
-      <MovePreview goal={goal} coins={form.coins} />
+      <MovePreview goal={goal} queuedCoins={queuedCoins} coins={form.coins} />
       <ChoiceGroup
         label={
           saver.id === viewer.id
@@ -71,12 +77,10 @@ function DepositForm({ goal, saver, initialCoins, onClose }: DepositSheetProps) 
       />
       <AmountFields form={form} amounts={amounts} />
       <DepositNotices saver={saver} source={source} coins={form.coins} />
-      <ActionButtons
-        primary={{
-          label:
-            form.coins > 0 ? t('goals.deposit.confirm', { count: form.coins }) : t('goals.deposit.title'),
-          onPress: submitDeposit,
-        }}
+      <ConfirmAmountButton
+        form={form}
+        label={form.coins > 0 ? t('goals.deposit.confirm', { count: form.coins }) : t('goals.deposit.title')}
+        onPress={submitDeposit}
       />
     </>
   );
@@ -84,9 +88,12 @@ function DepositForm({ goal, saver, initialCoins, onClose }: DepositSheetProps) 
 
 export function DepositSheet(props: DepositSheetProps) {
   const { t } = useLocale();
+  // Subscribed outside the sheet's portal, so that the queued deposit does not re-render the closing form.
+  const limits = useDepositLimits(props);
+  const { coinChange } = useUnsyncedGoalState(props.goal.id);
   return (
     <Sheet title={t('goals.deposit.title')} description={props.goal.title} onClose={props.onClose}>
-      <DepositForm {...props} />
+      <DepositForm {...props} limits={limits} queuedCoins={coinChange} />
     </Sheet>
   );
 }

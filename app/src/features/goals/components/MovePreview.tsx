@@ -6,14 +6,20 @@ import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
 import { useLocale } from '@/lib/i18n/useLocale';
 
-import { useUnsyncedGoalState } from '../useUnsyncedGoalState';
 import { GoalBar } from './GoalBar';
 import { GoalPicture } from './GoalPicture';
 
+interface MovePreviewProps {
+  goal: Goal;
+  /** Queued deposits minus queued withdrawals. */
+  queuedCoins: number;
+  coins: number;
+}
+
 /** Shows the goal as it would be after the queued moves and a further move of `coins`, which is signed. */
-export function MovePreview({ goal, coins }: { goal: Goal; coins: number }) {
+export function MovePreview({ goal, queuedCoins, coins }: MovePreviewProps) {
   const { t, formatPercent } = useLocale();
-  const coinChange = useUnsyncedGoalState(goal.id).coinChange + coins;
+  const coinChange = queuedCoins + coins;
   const saved = Math.max(0, Math.min(goal.target, goal.saved + coinChange));
   const percent = formatPercent(calculateProgressPercent(saved, goal.target));
   return (
