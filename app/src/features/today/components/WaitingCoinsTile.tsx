@@ -1,16 +1,11 @@
-import { useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 
 import { Sheet } from '@/components/layout/Sheet';
-import { Column } from '@/components/layout/Column';
-import { PulseOnChange } from '@/components/motion/PulseOnChange';
-import { AppText } from '@/components/ui/AppText';
-import { CoinAmount } from '@/components/ui/CoinAmount';
-import { IconTile } from '@/components/ui/IconTile';
 import { useTaskActions } from '@/features/tasks/useTaskActions';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import { useWaitingCompletions, type WaitingCompletion } from '../useWaitingCompletions';
-import { ShortcutTile } from './ShortcutTile';
+import { WaitingCoinsButton } from './WaitingCoinsButton';
 import { WaitingCompletionRow } from './WaitingCompletionRow';
 
 /** Shown at 0 too, so that marking a task done does not move the cards below. */
@@ -20,6 +15,9 @@ export function WaitingCoinsTile() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const completions = useWaitingCompletions();
   const coins = completions.reduce((sum, completion) => sum + completion.coins, 0);
+  // Deferred, so that the tapped task's card renders first.
+  const deferredCoins = useDeferredValue(coins);
+  const openSheet = useCallback(() => setIsSheetOpen(true), []);
 
   function cancelCompletion({ id, title }: WaitingCompletion): void {
     cancelRequest(id, title);
@@ -28,17 +26,7 @@ export function WaitingCoinsTile() {
 
   return (
     <>
-      <ShortcutTile label={t('today.waiting.label', { count: coins })} onPress={() => setIsSheetOpen(true)}>
-        <IconTile icon="hourglass" tone={coins > 0 ? 'warning' : 'neutral'} size={42} />
-        <Column gap="xxs" grow>
-          <AppText variant="captionStrong" color="secondary">
-            {t('today.waiting.short')}
-          </AppText>
-          <PulseOnChange value={coins}>
-            <CoinAmount coins={coins} variant="heading" />
-          </PulseOnChange>
-        </Column>
-      </ShortcutTile>
+      <WaitingCoinsButton coins={deferredCoins} onPress={openSheet} />
       {isSheetOpen && (
         <Sheet
           title={t('today.waiting.title')}
