@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { FlatList, type ListRenderItem } from 'react-native';
 
 import { Column } from './Column';
@@ -27,15 +27,18 @@ export function ListFrame<Item>({
   children,
   ...frameProps
 }: ListFrameProps<Item>) {
+  // FlatList re-renders every cell unless all of its props keep their identity.
+  const listHeader = useMemo(() => (children ? <Column>{children}</Column> : null), [children]);
+  const listFooter = useMemo(() => (afterItems ? <Column>{afterItems}</Column> : null), [afterItems]);
   return (
     <FixedFrame {...frameProps}>
       <FlatList
         data={items}
         keyExtractor={getItemKey}
         renderItem={renderItem}
-        ListHeaderComponent={children ? <Column>{children}</Column> : null}
+        ListHeaderComponent={listHeader}
         ListEmptyComponent={emptyState}
-        ListFooterComponent={afterItems ? <Column>{afterItems}</Column> : null}
+        ListFooterComponent={listFooter}
         onEndReached={onEndReached}
         windowSize={5}
         tabIndex={0}

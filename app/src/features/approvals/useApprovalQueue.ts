@@ -1,5 +1,5 @@
 import { canDecideRequest } from '@kaurimi/core/rules/approvers';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { useQueuedActions } from '@/lib/queue/useActionQueue';
 import { useOverview } from '@/lib/session/useOverview';
@@ -17,9 +17,10 @@ export function useApprovalQueue() {
     return buildQueueItems(requests, orderedMembers, family.timeZone);
   }, [requests, members, viewer, family.timeZone]);
 
-  function canDecideFor(memberId: string): boolean {
-    return canDecideRequest(members, viewer.id, memberId);
-  }
+  const canDecideFor = useCallback(
+    (memberId: string) => canDecideRequest(members, viewer.id, memberId),
+    [members, viewer.id],
+  );
 
   const decidableRequests = useQueuedActions((actions) =>
     pendingRequests.filter(({ id, memberId }) => canDecideFor(memberId) && !hasUnsyncedDecision(actions, id)),

@@ -1,7 +1,8 @@
 import type { ApprovalRequest } from '@kaurimi/core/api/requests';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { QueuedAction } from '@/lib/queue/actionQueue';
 import { useActionQueue } from '@/lib/queue/useActionQueue';
@@ -59,11 +60,14 @@ export function useRetainedRequests(pendingRequests: ApprovalRequest[]) {
     }, [clearRetainedRequests]),
   );
 
-  const requests = useMemo(() => {
+  // The array keeps its identity while a decided request is still listed as pending.
+  const selectRequests = useShallow((currentEntries: RetainedEntry[]) => {
     const pendingIds = new Set(pendingRequests.map(({ id }) => id));
-    const retainedRequests = entries.map(({ request }) => request).filter(({ id }) => !pendingIds.has(id));
+    const retainedRequests = currentEntries
+      .map(({ request }) => request)
+      .filter(({ id }) => !pendingIds.has(id));
     return [...pendingRequests, ...retainedRequests];
-  }, [entries, pendingRequests]);
+  });
 
-  return { requests, retainRequest, clearRetainedRequests };
+  return { requests: selectRequests(entries), retainRequest, clearRetainedRequests };
 }

@@ -1,5 +1,5 @@
 import type { ApprovalRequest } from '@kaurimi/core/api/requests';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { ActionButtons } from '@/components/layout/ActionButtons';
 import { ListFrame } from '@/components/layout/ListFrame';
@@ -20,6 +20,14 @@ import type { QueueItem } from '../queueItems';
 import { useApprovalQueue } from '../useApprovalQueue';
 import { useBatchApproval } from '../useBatchApproval';
 
+// The list's props keep their identity, so that a decision re-renders its row and not the list.
+const EMPTY_STATE = <EmptyQueueCard />;
+const HOME_SECTIONS = <HomeSections />;
+
+function getItemKey(item: QueueItem): string {
+  return item.key;
+}
+
 export function ParentHomeScreen() {
   const { t } = useLocale();
   const { family, activePauses } = useOverview();
@@ -36,19 +44,22 @@ export function ParentHomeScreen() {
     batchApproval.mutate(requests);
   }
 
-  function renderItem({ item }: { item: QueueItem }) {
-    if (item.type === 'member') return <QueueMemberHeading member={item.member} />;
-    if (item.type === 'day') return <QueueDayHeading date={item.date} />;
-    return (
-      <RequestRow
-        request={item.request}
-        savePercent={item.member.savePercent}
-        canDecide={canDecideFor(item.member.id)}
-        onDecided={retainRequest}
-        onOpenSheet={setDecisionTarget}
-      />
-    );
-  }
+  const renderItem = useCallback(
+    ({ item }: { item: QueueItem }) => {
+      if (item.type === 'member') return <QueueMemberHeading member={item.member} />;
+      if (item.type === 'day') return <QueueDayHeading date={item.date} />;
+      return (
+        <RequestRow
+          request={item.request}
+          savePercent={item.member.savePercent}
+          canDecide={canDecideFor(item.member.id)}
+          onDecided={retainRequest}
+          onOpenSheet={setDecisionTarget}
+        />
+      );
+    },
+    [canDecideFor, retainRequest],
+  );
 
   const approveAllButton = {
     label: t('approvals.batch.open'),
@@ -61,10 +72,10 @@ export function ParentHomeScreen() {
         subtitle={count > 0 ? t('approvals.queue.waiting', { count }) : t('approvals.queue.nothingWaiting')}
         headerActions={<InboxButton />}
         items={items}
-        getItemKey={(item) => item.key}
+        getItemKey={getItemKey}
         renderItem={renderItem}
-        emptyState={<EmptyQueueCard />}
-        afterItems={<HomeSections />}
+        emptyState={EMPTY_STATE}
+        afterItems={HOME_SECTIONS}
         footer={count > 1 && <ActionButtons primary={approveAllButton} error={batchApproval.error} />}
       >
         {activePauses.length > 0 && <PauseNotices />}
