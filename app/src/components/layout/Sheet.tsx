@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import { createContext, type PropsWithChildren, useEffect, useRef } from 'react';
+import { createContext, type PropsWithChildren, useDeferredValue, useEffect, useRef } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -61,6 +61,12 @@ function VoiceOverModal({ children }: PropsWithChildren) {
 
 function SheetHandle() {
   return <View style={useStyles().handle} />;
+}
+
+/** Mounts `children` in a background render, so that the backdrop and the heading do not wait for a form. */
+function DeferredContent({ children }: PropsWithChildren) {
+  const isInitialRender = useDeferredValue(false, true);
+  return isInitialRender ? null : children;
 }
 
 /**
@@ -121,7 +127,9 @@ export function Sheet({
             trailing={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
           />
           <IsPortalOwnerMountedContext value={isMounted}>
-            <InsideSheetContext value>{children}</InsideSheetContext>
+            <InsideSheetContext value>
+              <DeferredContent>{children}</DeferredContent>
+            </InsideSheetContext>
           </IsPortalOwnerMountedContext>
         </View>
       </BottomSheetScrollView>
