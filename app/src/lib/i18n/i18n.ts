@@ -11,6 +11,7 @@ import { createInstance } from 'i18next';
 import { loadFonts } from '@/design/textStyles';
 
 import { setDocumentLanguage } from './documentLanguage';
+import { formatMessageNumber } from './formatMessageNumber';
 
 const LANGUAGE_STORAGE_KEY = 'kaurimi:language';
 
@@ -24,6 +25,7 @@ const MESSAGE_LOADERS: Record<Language, () => Promise<object>> = {
 
 export const i18n = createInstance();
 void i18n.init({ ...I18N_OPTIONS, lng: 'en', resources: { en: { translation: en } } });
+i18n.services.formatter?.add('number', formatMessageNumber);
 
 export async function changeLanguage(language: Language): Promise<void> {
   const [messages] = await Promise.all([MESSAGE_LOADERS[language](), loadFonts(language)]);
