@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { getTranslator } from '../src/i18n/translator';
 import { bn } from '../src/locales/bn/index';
@@ -47,4 +47,13 @@ test('user text that looks like i18next syntax stays text', () => {
   expect(getTranslator('en')('events.requested.completion', params)).toBe(
     '{{title}} $& $t(common.save) finished “<b>Bed</b>”.',
   );
+});
+
+test('a message with new user text constructs no new number format', () => {
+  const t = getTranslator('en');
+  t('events.completionApproved', { count: 5, title: 'First' });
+  const numberFormatSpy = vi.spyOn(Intl, 'NumberFormat');
+  onTestFinished(() => numberFormatSpy.mockRestore());
+  t('events.completionApproved', { count: 6, title: 'Second' });
+  expect(numberFormatSpy).not.toHaveBeenCalled();
 });

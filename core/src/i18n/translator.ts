@@ -4,6 +4,7 @@ import { bn } from '../locales/bn/index';
 import { en } from '../locales/en/index';
 import { fr } from '../locales/fr/index';
 import { hi } from '../locales/hi/index';
+import { formatMessageNumber } from './formatMessageNumber';
 import type { Language } from './languages';
 import { I18N_OPTIONS, type Translate } from './options';
 
@@ -17,6 +18,7 @@ void i18n.init({
     bn: { translation: bn },
   },
 });
+i18n.services.formatter?.add('number', formatMessageNumber);
 
 /** For the server, which needs all languages at once. The app loads one language at a time. */
 export function getTranslator(language: Language): Translate {

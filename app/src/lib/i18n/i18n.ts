@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
 
+import { formatMessageNumber } from '@kaurimi/core/i18n/formatMessageNumber';
 import { type Language, resolveLanguage } from '@kaurimi/core/i18n/languages';
 import { I18N_OPTIONS } from '@kaurimi/core/i18n/options';
 import { en } from '@kaurimi/core/locales/en/index';
@@ -11,7 +12,6 @@ import { createInstance } from 'i18next';
 import { loadFonts } from '@/design/textStyles';
 
 import { setDocumentLanguage } from './documentLanguage';
-import { formatMessageNumber } from './formatMessageNumber';
 
 const LANGUAGE_STORAGE_KEY = 'kaurimi:language';
 
