@@ -1,4 +1,6 @@
-import { formatMessageNumber } from '@/lib/i18n/formatMessageNumber';
+import { expect, test } from 'vitest';
+
+import { formatMessageNumber } from '../src/i18n/formatMessageNumber';
 
 test('each language has its own number format', () => {
   expect(formatMessageNumber(1234, 'en', {})).toBe('1,234');
