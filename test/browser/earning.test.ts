@@ -165,7 +165,7 @@ test('a reward opens a receipt with the approver, the rounding and both rows', a
   expect(await listAccessibilityViolations(page)).toEqual([]);
 });
 
-test('spec check 10: approvals on 3 consecutive days award the 3-day badge', async () => {
+test('approvals on 3 consecutive days award the 3-day badge', async () => {
   const { parent, mia } = await setUpTaskForMia({ recurrence: 'daily' });
   const childPage = await openDevice(mia);
   const parentPage = await openDevice(parent);

@@ -47,7 +47,7 @@ function approveQueuedRequest(parentPage) {
   return parentPage.getByRole('button', { name: /^Approve: / }).click();
 }
 
-test('acceptance check 9: a gift of 25 coins is credited only when a parent approves it', async () => {
+test('a gift of 25 coins is credited only when a parent approves it', async () => {
   const { parent, child, relative } = await createLinkedFamily(server);
   const childPage = await openDevice(child);
   const spendableTile = childPage.getByRole('group', { name: 'To spend' });

@@ -23,7 +23,7 @@ async function exportCsvText(member) {
   return readFile(await download.path(), 'utf8');
 }
 
-test('acceptance check 12: 10 transactions export as a header and 10 rows', async () => {
+test('10 transactions export as a header and 10 rows', async () => {
   const { parent, child } = await createPremiumFamily(server);
   for (const reward of [10, 20, 30, 40, 50]) await earnCoins(parent, child, reward);
   const [header, ...rows] = parse(await exportCsvText(parent), { bom: true });

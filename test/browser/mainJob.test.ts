@@ -56,13 +56,13 @@ async function createTaskForChild(parentPage) {
   await parentPage.getByRole('tab', { name: 'Home' }).click();
 }
 
-test('spec check 1: a new user creates a family, and Home opens with the first-run prompts', async () => {
+test('a new user creates a family, and Home opens with the first-run prompts', async () => {
   const page = await signInAndCreateFamily('first@example.com');
   await expect(getVisibleText(page, 'Add your first task').first()).toBeVisible();
   await expect(getVisibleText(page, 'Add a member').first()).toBeVisible();
 });
 
-test('spec check 2: an approved 50-coin task at 20% gives 40 and 10, with two history rows', async () => {
+test('an approved 50-coin task at 20% gives 40 and 10, with two history rows', async () => {
   const parentPage = await signInAndCreateFamily('second@example.com');
   const childPage = await inviteChild(parentPage);
   await createTaskForChild(parentPage);

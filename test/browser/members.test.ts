@@ -19,7 +19,7 @@ import { readInviteCode } from './support/members';
 const server = setUpWebServer();
 const openDevice = setUpBrowser(server);
 
-test('spec check 8: a Free family of 5 that adds a sixth member sees Upgrade', async () => {
+test('a Free family of 5 that adds a sixth member sees Upgrade', async () => {
   const { parent } = await createFamily(server, { childNames: ['Zoé', 'Zoe', 'आरव', 'মিতা'] });
   const page = await openDevice(parent);
   await page.getByRole('tab', { name: 'More' }).click();

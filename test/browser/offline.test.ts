@@ -34,7 +34,7 @@ function blockApi(page) {
   return page.route(isApiUrl, (route) => route.abort());
 }
 
-test('spec check 11: a task marked done offline shows "pending sync", then syncs', async () => {
+test('a task marked done offline shows "pending sync", then syncs', async () => {
   const { page, listPendingTitles } = await openChildDevice();
   await page.context().setOffline(true);
   await tapButton(page, 'Done: Feed the cat');

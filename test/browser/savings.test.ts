@@ -20,7 +20,7 @@ function getBalance(page, label) {
   return page.getByRole('main').getByRole('group', { name: label, exact: true }).getByRole('img');
 }
 
-test('spec check 5: a weekly allowance of 20, due now, is credited once', async () => {
+test('a weekly allowance of 20, due now, is credited once', async () => {
   const { parent, child } = await createFamily(server);
   const childPage = await openDevice(child, { path: 'savings' });
   const parentPage = await openDevice(parent, { path: 'allowances' });
@@ -38,7 +38,7 @@ test('spec check 5: a weekly allowance of 20, due now, is credited once', async 
   expect(await getViewer(child)).toMatchObject({ spendable: 16, savings: 4 });
 });
 
-test('spec check 6: with savings locked, taking coins out is blocked with a message', async () => {
+test('with savings locked, taking coins out is blocked with a message', async () => {
   const { parent, child } = await createSavingsFamily(server, { savings: 100 });
   const parentPage = await openDevice(parent, { path: `savings?memberId=${child.id}` });
   await tapButton(parentPage, 'Savings rules');

@@ -46,7 +46,7 @@ async function submitTransfer(page, coinsText) {
   await tapButton(page, 'Send');
 }
 
-test('spec check 7: a cash-out is held, restored on rejection and logged on approval', async () => {
+test('a cash-out is held, restored on rejection and logged on approval', async () => {
   const childPage = await openDevice(child, { path: 'cashout' });
   const parentPage = await openDevice(parent);
   await requestCashout(childPage);
