@@ -12,7 +12,8 @@ import { runEntryPoint } from '@kaurimi/server/startup';
 import { BillingStandIn, registerBillingStandIn } from './billingStandIn';
 import { startExpo } from './expoProcess';
 import { ensureDatabase } from './localDatabase';
-import { DEMO_PIN, seedDemoFamilies } from './seed/seedDemoFamilies';
+import { DEMO_PIN } from './seed/demoFamily';
+import { seedDemoFamilies } from './seed/seedDemoFamilies';
 import { printingMailService, printingPushSender } from './standIns';
 import { listTestLogins, registerTestLogins } from './testLogins';
 

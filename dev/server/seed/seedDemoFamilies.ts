@@ -5,8 +5,6 @@ import { createDemoFamily } from './demoFamily';
 import { createSeedApi, type SeedApi } from './seedApi';
 import { seedPremiumFamily } from './seedPremiumFamily';
 
-export { DEMO_PIN } from './demoFamily';
-
 async function seedFreeFamily(api: SeedApi): Promise<void> {
   const { callAsParent, addChild } = await createDemoFamily(api, {
     name: 'The Riveras',

@@ -33,7 +33,6 @@ export function registerRoute(server: FastifyInstance, runtime: Runtime, route: 
   server.route({
     method: endpoint.method,
     url: endpoint.path,
-    config: { endpoint },
     schema: buildOpenApiSchema(endpoint),
     // executeRoute applies the zod schemas itself: input after authorization, output before the commit.
     validatorCompiler: () => () => true,

@@ -11,9 +11,6 @@ import type {
 import type { Runtime } from '../runtime';
 
 declare module 'fastify' {
-  interface FastifyContextConfig {
-    endpoint?: Endpoint;
-  }
   interface FastifyRequest {
     /** null on public routes. */
     session: SessionRecord | null;

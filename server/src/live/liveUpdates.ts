@@ -78,13 +78,8 @@ export async function registerLiveUpdates(server: FastifyInstance, runtime: Runt
     });
   }
 
-  const endpoint = systemEndpoints.subscribe;
   await server.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
-  server.get(
-    endpoint.path,
-    { websocket: true, config: { endpoint }, schema: { summary: endpoint.summary } },
-    handleConnection,
-  );
+  server.get(systemEndpoints.subscribe.path, { websocket: true }, handleConnection);
 
   const stopListener = startChangeListener(runtime, {
     onChange: (familyId) => void notifyFamily(familyId),
